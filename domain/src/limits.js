@@ -1,0 +1,13 @@
+export const MAX_BODY_BYTES = 1024 * 1024;
+export const MAX_CSV_BYTES = 5 * 1024 * 1024;
+export const MAX_CSV_ROWS = 20000;
+export const MAX_STUDENTS_PER_SESSION = 50;
+export const MAX_INVOICE_ITEMS = 100;
+export const MAX_INVOICE_TOTAL_CENTS = 200000 * 100;
+export const MAX_LESSONS_PER_PACKAGE = 1000;
+export const MIN_DURATION_MINUTES = 5;
+export const MAX_DURATION_MINUTES = 480;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTES_LENGTH = 2000;
+export const MAX_CALENDAR_RANGE_DAYS = 120;
+export const MAX_PAGE_SIZE = 200;

@@ -1,0 +1,65 @@
+// A series' `patternWeekdays`, `startDate`, `endDate` and `occurrences` never change. They give
+// each occurrence a fixed `patternDate`. Moving a weekday only changes `dayOffsets`, the days from
+// a pattern weekday to the lesson, so no move can add, drop or repeat an occurrence.
+import {addDays, getWeekday} from './dates.js';
+
+export const GENERATED_WEEK_COUNT = 12;
+
+/** Returns the last pattern date that should have a session on `today`. */
+export function getGenerationHorizon(startDate, today) {
+  return addDays(startDate > today ? startDate : today, GENERATED_WEEK_COUNT * 7 - 1);
+}
+
+export function getOccurrenceDate(patternDate, dayOffsets = {}) {
+  return addDays(patternDate, dayOffsets[getWeekday(patternDate)] ?? 0);
+}
+
+/** Returns the weekdays that the series' lessons fall on now, with a repeat if two coincide. */
+export function listCurrentWeekdays({patternWeekdays, dayOffsets}) {
+  const shiftWeekday = (weekday, offset = 0) => ((((weekday - 1 + offset) % 7) + 7) % 7) + 1;
+  return patternWeekdays.map(weekday => shiftWeekday(weekday, dayOffsets[weekday])).sort();
+}
+
+function isInFifthWeek(date) {
+  return Number(date.slice(-2)) > 28;
+}
+
+function isClosed(closure, date, location) {
+  const isSameLocation =
+    closure.location === null || closure.location.toLowerCase() === location.toLowerCase();
+  return isSameLocation && closure.startDate <= date && date <= closure.endDate;
+}
+
+/**
+ * Lists the `{patternDate, date}` of each occurrence after `series.generatedThrough`, up to
+ * `horizon`. Dates skipped for a closure or a fifth week do not count towards `occurrences`.
+ */
+export function listOccurrences(series, horizon, closures) {
+  const firstDate = series.generatedThrough
+    ? addDays(series.generatedThrough, 1)
+    : series.startDate;
+  const lastDate = series.endDate && series.endDate < horizon ? series.endDate : horizon;
+  const remainingCount = (series.occurrences ?? Infinity) - (series.generatedCount ?? 0);
+  const occurrences = [];
+  const skippedDates = [];
+
+  for (
+    let patternDate = firstDate;
+    patternDate <= lastDate && occurrences.length < remainingCount;
+    patternDate = addDays(patternDate, 1)
+  ) {
+    if (!series.patternWeekdays.includes(getWeekday(patternDate))) {
+      continue;
+    }
+    const date = getOccurrenceDate(patternDate, series.dayOffsets);
+    const closure = closures.find(candidate => isClosed(candidate, date, series.location));
+    if (closure || (series.skipFifthWeek && isInFifthWeek(date))) {
+      skippedDates.push({date, closureName: closure?.name ?? null});
+    } else {
+      occurrences.push({patternDate, date});
+    }
+  }
+
+  const isFinished = lastDate === series.endDate || occurrences.length >= remainingCount;
+  return {occurrences, skippedDates, isFinished};
+}

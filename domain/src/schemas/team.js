@@ -1,0 +1,11 @@
+import {z} from 'zod';
+
+import {GRANTABLE_PERMISSIONS} from '../permissions.js';
+import {emailSchema} from './common.js';
+
+const permissionChangesSchema = z.partialRecord(z.enum(GRANTABLE_PERMISSIONS), z.boolean());
+
+export const inviteCoachSchema = z.object({
+  email: emailSchema,
+  permissions: permissionChangesSchema.default({}),
+});
