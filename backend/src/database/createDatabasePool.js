@@ -1,0 +1,25 @@
+import pg from 'pg';
+
+const {DATE, INT8, NUMERIC, TIME, TIMESTAMPTZ} = pg.types.builtins;
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Dates, times and instants stay strings, so the timezone of the process cannot shift them.
+const types = new pg.TypeOverrides();
+types.setTypeParser(DATE, text => text);
+types.setTypeParser(TIME, text => text.slice(0, 'HH:mm'.length));
+types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+
+export function createDatabasePool(connectionString) {
+  return createPool({connectionString, types});
+}
+
+export function createPool(options) {
+  const pool = new pg.Pool({connectionTimeoutMillis: 10000, ...options});
+  // An error event without a listener ends the process. The pool replaces the broken client, and
+  // a query that was running on it rejects with the same error.
+  pool.on('error', error => console.error(`idle database connection failed: ${error.message}`));
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}

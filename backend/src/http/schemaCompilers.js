@@ -1,0 +1,25 @@
+import {ApiError} from './ApiError.js';
+
+const MAX_REPORTED_ISSUES = 20;
+
+function createValidationError(issues, httpPart) {
+  const entries = issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map(issue => [issue.path.join('.') || httpPart, issue.params?.message ?? issue.message]);
+  const message = entries.map(([field, problem]) => `${field}: ${problem}`).join('; ');
+  return new ApiError(400, 'INVALID_INPUT', message, Object.fromEntries(entries));
+}
+
+export function compileValidator({schema, httpPart}) {
+  return input => {
+    const result = schema.safeParse(input ?? {});
+    return result.success
+      ? {value: result.data}
+      : {error: createValidationError(result.error.issues, httpPart)};
+  };
+}
+
+/** Parsing drops every field that the response schema does not list. */
+export function compileSerializer({schema}) {
+  return response => JSON.stringify(schema.parse(response));
+}

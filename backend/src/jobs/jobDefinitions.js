@@ -1,0 +1,27 @@
+import {autoMarkSessions} from '../attendance/autoMarkSessions.js';
+import {sendSignInCode} from '../auth/sendSignInCode.js';
+import {sendNoticeEmail} from '../notifications/sendNoticeEmail.js';
+import {sendNoticePush} from '../notifications/sendNoticePush.js';
+import {extendSeries} from '../scheduling/extendSeries.js';
+import {deleteExpiredRecords} from './deleteExpiredRecords.js';
+
+/** Each `run(dependencies, payload)` is idempotent. `cron` is in UTC. */
+export const JOB_DEFINITIONS = {
+  autoMarkSessions: {run: autoMarkSessions, cron: '*/5 * * * *'},
+  deleteExpiredRecords: {run: deleteExpiredRecords, cron: '20 * * * *'},
+  extendSeries: {run: extendSeries, cron: '10 */4 * * *'},
+  sendNoticeEmail: {run: sendNoticeEmail},
+  sendNoticePush: {run: sendNoticePush},
+  sendSignInCode: {run: sendSignInCode},
+};
+
+export function createTaskList(dependencies) {
+  return Object.fromEntries(
+    Object.entries(JOB_DEFINITIONS).map(([name, {run}]) => [
+      name,
+      async payload => {
+        await run(dependencies, payload);
+      },
+    ]),
+  );
+}

@@ -1,0 +1,7 @@
+import {assertActiveStudents} from '../students/assertActiveStudents.js';
+import {assertActiveCoach} from '../team/assertActiveCoach.js';
+
+export async function assertParticipants(database, context, {studentIds, coachMembershipId}) {
+  await assertActiveStudents(database, context, studentIds, 'studentIds');
+  await assertActiveCoach(database, context, coachMembershipId, 'coachMembershipId');
+}

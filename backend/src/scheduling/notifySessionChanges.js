@@ -1,0 +1,82 @@
+import {groupByKey, listUniqueValues} from '@otterlane/domain/collections';
+import {formatList} from '@otterlane/domain/textFormats';
+
+import {listParentRecipients} from '../notifications/recipientsSql.js';
+import {sendNotices} from '../notifications/sendNotices.js';
+import {listStudentsById} from '../students/studentsSql.js';
+import {listCoaches} from '../team/coachesSql.js';
+import {describeSessionChanges} from './describeSessionChanges.js';
+
+const MAX_NAMED_STUDENTS = 3;
+
+function indexChangesByStudent(changes) {
+  const pairs = changes.flatMap(change =>
+    change.after.studentIds.map(studentId => ({studentId, change})),
+  );
+  return groupByKey(pairs, pair => pair.studentId);
+}
+
+function formatStudentNames(students) {
+  const names = students.map(student => student.name).sort();
+  const otherCount = names.length - MAX_NAMED_STUDENTS;
+  return formatList(
+    otherCount > 1 ? [...names.slice(0, MAX_NAMED_STUDENTS), `${otherCount} others`] : names,
+  );
+}
+
+function createParentDigest(recipient, changesByStudent) {
+  const pairs = recipient.children.flatMap(child => changesByStudent.get(child.id));
+  return {
+    recipient,
+    students: recipient.children,
+    changes: listUniqueValues(pairs.map(pair => pair.change)),
+    subject: {studentId: pairs[0].studentId, sessionId: pairs[0].change.after.id},
+  };
+}
+
+function createCoachDigest(coach, allChanges, allStudents) {
+  const changes = allChanges.filter(({before, after}) =>
+    [before.coachMembershipId, after.coachMembershipId].includes(coach.id),
+  );
+  const studentIds = new Set(changes.flatMap(change => change.after.studentIds));
+  // A coach can open only a session that is still theirs.
+  const ownChange = changes.find(change => change.after.coachMembershipId === coach.id);
+  return {
+    recipient: {email: coach.email, userId: coach.userId, audience: 'STAFF'},
+    students: allStudents.filter(student => studentIds.has(student.id)),
+    changes,
+    subject: {sessionId: ownChange?.after.id},
+  };
+}
+
+/**
+ * Sends one notice to each parent and coach whom `changes` affect, except the coach who made them.
+ * A parent's notice names only their own children.
+ */
+export async function notifySessionChanges(transaction, context, type, changes) {
+  const {business, membership} = context;
+  const changesByStudent = indexChangesByStudent(changes);
+  const studentIds = [...changesByStudent.keys()];
+  const parents = await listParentRecipients(transaction, studentIds);
+  const students = await listStudentsById(transaction, business.id, studentIds);
+  const coaches = await listCoaches(transaction, business.id);
+  const coachNames = new Map(coaches.map(coach => [coach.id, coach.name]));
+
+  const parentDigests = parents.map(parent => createParentDigest(parent, changesByStudent));
+  const coachDigests = coaches
+    .filter(coach => coach.status === 'ACTIVE' && coach.id !== membership?.id)
+    .map(coach => createCoachDigest(coach, changes, students))
+    .filter(digest => digest.changes.length > 0);
+
+  const notices = [...parentDigests, ...coachDigests].map(digest => ({
+    recipient: digest.recipient,
+    type,
+    subject: digest.subject,
+    ...describeSessionChanges(type, digest.changes, {
+      business,
+      coachNames,
+      studentNames: formatStudentNames(digest.students),
+    }),
+  }));
+  await sendNotices(transaction, context, notices);
+}

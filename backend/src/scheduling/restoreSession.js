@@ -1,0 +1,23 @@
+import {createConflictError} from '../http/ApiError.js';
+import {saveSessionChanges} from './saveSessionChanges.js';
+import {lockSessionScope} from './sessionScope.js';
+import {findSessionView} from './sessionViewsSql.js';
+
+/** Restores locked, cancelled session records. */
+export function restoreSessionRecords(transaction, context, sessions) {
+  const changes = sessions.map(session => ({
+    before: session,
+    after: {...session, cancelledAt: null, cancelReason: null},
+  }));
+  return saveSessionChanges(transaction, context, 'RESTORED', changes);
+}
+
+export async function restoreSession(transaction, context, sessionId, input) {
+  const {selected} = await lockSessionScope(transaction, context, sessionId, input);
+  if (selected.status !== 'CANCELLED') {
+    const message = `session status: expected CANCELLED, found ${selected.status}`;
+    throw createConflictError('SESSION_NOT_CANCELLED', message);
+  }
+  await restoreSessionRecords(transaction, context, [selected]);
+  return findSessionView(transaction, context, sessionId);
+}

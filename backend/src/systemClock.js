@@ -1,0 +1,3 @@
+export const systemClock = {
+  getCurrentInstant: () => new Date().toISOString(),
+};

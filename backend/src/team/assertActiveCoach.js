@@ -1,0 +1,14 @@
+import {createFieldError, createNotFoundError} from '../http/ApiError.js';
+import {findCoach} from './coachesSql.js';
+
+/** Checks an id from the request body's `field`. */
+export async function assertActiveCoach(database, {business}, membershipId, field) {
+  const coach = await findCoach(database, business.id, membershipId);
+  if (!coach) {
+    throw createNotFoundError(field, membershipId);
+  }
+  if (coach.status !== 'ACTIVE') {
+    const message = `expected an ACTIVE membership, received ${coach.status}`;
+    throw createFieldError('COACH_NOT_ACTIVE', field, message);
+  }
+}
