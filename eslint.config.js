@@ -36,7 +36,6 @@ export default [
       curly: 'error',
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
-      'no-shadow': 'error',
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],
       'prefer-const': 'error',
     },

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import {getLocalDate, getLocalTime} from './dates.js';
+import {addMinutes, getLocalDate, getLocalTime} from './dates.js';
 
 /** Formats a date with a moment pattern. */
 export function formatDateAs(date, pattern) {
@@ -30,4 +30,21 @@ export function formatInstantTime(instant, timezone) {
 /** `Mon 11 Jan, 4:00 pm` */
 export function formatInstant(instant, timezone) {
   return `${formatDay(getLocalDate(instant, timezone))}, ${formatInstantTime(instant, timezone)}`;
+}
+
+/** `4:00 – 4:45 pm`, `11:30 am – 12:15 pm` */
+export function formatTimeRange({startsAt, durationMin}, timezone) {
+  const start = formatInstantTime(startsAt, timezone);
+  const end = formatInstantTime(addMinutes(startsAt, durationMin), timezone);
+  const [startClock, startMeridiem] = start.split(' ');
+  return `${end.endsWith(startMeridiem) ? startClock : start} – ${end}`;
+}
+
+/** `1 – 7 Mar 2027`, `28 Dec – 3 Jan 2027` */
+export function formatDateRange(fromDate, toDate) {
+  if (fromDate === toDate) {
+    return formatDate(fromDate);
+  }
+  const isSameMonth = fromDate.slice(0, 7) === toDate.slice(0, 7);
+  return `${formatDateAs(fromDate, isSameMonth ? 'D' : 'D MMM')} – ${formatDate(toDate)}`;
 }

@@ -55,3 +55,8 @@ export function getWeekday(date) {
 export function getWeekStart(date) {
   return addDays(date, 1 - getWeekday(date));
 }
+
+/** Lists the timezones that are in use in some country, which leaves out historical aliases. */
+export function listTimezones() {
+  return moment.tz.countries().flatMap(country => moment.tz.zonesForCountry(country));
+}

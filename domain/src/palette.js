@@ -11,6 +11,7 @@ export const LIGHT_PALETTE = {
   success: '#1B7040',
   warning: '#8F5200',
   error: '#B8232A',
+  shadow: '#15202B29',
   accents: ['#006A8E', '#7A3FB0', '#9C4410', '#0B6B5D', '#A62A68', '#3B52BD', '#5A6410', '#7D5240'],
 };
 
@@ -25,5 +26,6 @@ export const DARK_PALETTE = {
   success: '#5BD08A',
   warning: '#F2B04C',
   error: '#FF8A85',
+  shadow: '#00000099',
   accents: ['#5CC8EE', '#CDA4F5', '#FFA570', '#55D3BD', '#FF9AC8', '#A3B3FF', '#C3D05E', '#DDB29E'],
 };

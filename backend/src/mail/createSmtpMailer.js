@@ -8,7 +8,10 @@ function isRecipientRejected(error) {
 
 /** A mailer has `sendEmail({to, subject, text, html, attachments?})`, which throws to be retried. */
 export function createSmtpMailer({smtpUrl, mailFrom}) {
-  const transport = nodemailer.createTransport(addTimeouts(smtpUrl), {from: mailFrom});
+  const transport = nodemailer.createTransport(
+    {url: smtpUrl, pool: true, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS},
+    {from: mailFrom},
+  );
 
   async function sendEmail(email) {
     try {
@@ -24,12 +27,4 @@ export function createSmtpMailer({smtpUrl, mailFrom}) {
   }
 
   return {sendEmail, close: () => transport.close()};
-}
-
-// nodemailer ignores other options beside a URL, and reads them from its query instead.
-function addTimeouts(smtpUrl) {
-  const url = new URL(smtpUrl);
-  url.searchParams.set('connectionTimeout', SMTP_TIMEOUT_MS);
-  url.searchParams.set('socketTimeout', SMTP_TIMEOUT_MS);
-  return url.toString();
 }

@@ -1,0 +1,80 @@
+import {View} from 'react-native';
+
+import {createStylesHook} from '../src/theme';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {GroupHeading} from './GroupHeading';
+import {Icon} from './Icon';
+import {IconTile} from './IconTile';
+import {Column} from './layout/Flex';
+import {Touchable} from './Touchable';
+
+/** A card of DetailItems under an optional heading. */
+export function DetailGroup({title, action, children}) {
+  const styles = useStyles();
+  return (
+    <Column gap={8}>
+      {title && <GroupHeading title={title} action={action} />}
+      <Card style={styles.card}>
+        <View style={styles.items}>{children}</View>
+      </Card>
+    </Column>
+  );
+}
+
+/** `label` is a caption above `title`, `detail` is a line below it, and `children` follow. */
+export function DetailItem({
+  icon,
+  tone,
+  leading,
+  label,
+  title,
+  detail,
+  trailing,
+  isDense,
+  children,
+  ...props
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.item, isDense && styles.denseItem]} {...props}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column gap={isDense ? 0 : 2} isFilling>
+        {Boolean(label) && (
+          <AppText variant="caption" tone="secondaryText">
+            {label}
+          </AppText>
+        )}
+        {Boolean(title) && (
+          <AppText variant="bodyStrong" tone={tone === 'error' && props.onPress ? tone : 'text'}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(detail) && (
+          <AppText variant="detail" tone="secondaryText">
+            {detail}
+          </AppText>
+        )}
+        {children}
+      </Column>
+      {trailing === undefined && props.onPress ? <Icon name="chevron-right" /> : trailing}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: {padding: 0, overflow: 'hidden'},
+  // Moves the first item's top border out of the card.
+  items: {marginTop: -1},
+  item: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  denseItem: {minHeight: 52, paddingVertical: 7},
+}));

@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
+
+import {LIST_GUTTER, useAppTheme} from '../../src/theme';
+import {Button} from '../Button';
+import {hasVisibleData, QueryPlaceholder} from './QueryState';
+import {useRefreshControl} from './useRefreshControl';
+
+function NextPageState({query}) {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator aria-label={t('loading')} color={colors.primary} />;
+  }
+  return (
+    query.isFetchNextPageError && (
+      <Button variant="plain" label={t('loadMore')} onPress={query.fetchNextPage} />
+    )
+  );
+}
+
+/**
+ * A virtualised list of a usePagedQuery result, with every loading and error state. `items`
+ * replaces the query's own items when the screen adds headings or filters them. Items have an `id`.
+ */
+export function PagedList({query, items = query.data, renderItem, header, emptyState, ...props}) {
+  const isLoaded = hasVisibleData(query);
+  return (
+    <FlatList
+      data={isLoaded ? items : []}
+      keyExtractor={item => item.id}
+      renderItem={({item}) => renderItem(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={isLoaded ? emptyState : <QueryPlaceholder query={query} />}
+      ListFooterComponent={<NextPageState query={query} />}
+      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      refreshControl={useRefreshControl()}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The bottom padding lets the last row scroll clear of a floating button.
+  content: {flexGrow: 1, gap: 10, padding: LIST_GUTTER, paddingBottom: 80},
+});
