@@ -1,0 +1,42 @@
+import {formatInstant} from '@otterlane/domain/dateFormats';
+import {getLocalDate} from '@otterlane/domain/dates';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {getUnmarkedSessionsQuery} from '../../src/api/sessions';
+import {usePagedQuery} from '../../src/hooks/useApiQuery';
+import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {DetailItem} from '../DetailGroup';
+import {PreviewGroup} from '../PreviewGroup';
+
+/** The unmarked sessions of earlier days. Today's are already on Home. */
+export function NeedsMarkingGroup({coachMembershipId}) {
+  const {t} = useTranslation('home');
+  const navigation = useNavigation();
+  const {business, today} = useWorkspace();
+  const selectEarlierSessions = ({pages}) =>
+    pages[0].items.filter(session => getLocalDate(session.startsAt, business.timezone) < today);
+  const sessionsQuery = usePagedQuery(getUnmarkedSessionsQuery(business.id, {coachMembershipId}), {
+    select: selectEarlierSessions,
+  });
+  if (!sessionsQuery.data?.length) {
+    return null;
+  }
+  return (
+    <PreviewGroup
+      title={t('needsMarking.title')}
+      query={sessionsQuery}
+      renderItem={session => (
+        <DetailItem
+          icon="clipboard-alert-outline"
+          tone="warning"
+          title={formatInstant(session.startsAt, business.timezone)}
+          detail={session.students.map(student => student.name).join(', ')}
+          isDense
+          onPress={() => navigation.navigate('Lesson', {sessionId: session.id})}
+        />
+      )}
+      onSeeAll={() => navigation.navigate('NeedsMarking', {coachMembershipId})}
+    />
+  );
+}

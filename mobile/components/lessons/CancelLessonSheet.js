@@ -1,0 +1,51 @@
+import {formatInstant} from '@otterlane/domain/dateFormats';
+import {cancelSessionSchema} from '@otterlane/domain/schemas/scheduling';
+import {FormProvider, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {cancelSession} from '../../src/api/sessions';
+import {useSave} from '../../src/hooks/useSave';
+import {useSchemaForm} from '../../src/hooks/useSchemaForm';
+import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {Callout} from '../Callout';
+import {SubmitButton} from '../form/SubmitButton';
+import {SheetBody} from '../sheets/SheetBody';
+import {CancelReasonField} from './CancelReasonField';
+import {ScopeField} from './LessonFields';
+
+export function CancelLessonSheet({session, onClose}) {
+  const {t} = useTranslation('lessons');
+  const time = formatInstant(session.startsAt, useWorkspace().business.timezone);
+  const isMarked = session.students.some(student => student.outcome !== null);
+  const form = useSchemaForm(cancelSessionSchema, {
+    version: session.version,
+    reason: '',
+    scope: 'THIS_ONLY',
+    discardMarks: isMarked,
+  });
+  const scope = useWatch({control: form.control, name: 'scope'});
+  const save = useSave({
+    form,
+    request: (input, options) => cancelSession(session.id, input, options),
+    successMessage: t('cancel.done'),
+    onSuccess: onClose,
+  });
+  return (
+    <FormProvider {...form}>
+      <SheetBody
+        title={t('cancel.title')}
+        message={t('cancel.message', {time})}
+        footer={<SubmitButton label={t(`cancel.submit.${scope}`)} tone="error" save={save} />}
+        onClose={onClose}
+      >
+        {isMarked && (
+          <Callout tone="warning" icon="alert-outline" message={t('cancel.markedWarning')} />
+        )}
+        <CancelReasonField />
+        {session.seriesId && (
+          <ScopeField hint={scope === 'THIS_AND_FOLLOWING' && t('cancel.endsSeries')} />
+        )}
+      </SheetBody>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {restoreSession} from '../../src/api/sessions';
+import {useSave} from '../../src/hooks/useSave';
+import {openSheet} from '../../src/stores/sheetStore';
+import {DetailGroup, DetailItem} from '../DetailGroup';
+import {CancelLessonSheet} from './CancelLessonSheet';
+
+export function LessonActions({session}) {
+  const {t} = useTranslation('lessons');
+  const navigation = useNavigation();
+  const isMarked = session.students.some(student => student.outcome !== null);
+  const restore = useSave({
+    request: (input, options) => restoreSession(session.id, input, options),
+    successMessage: t('restore.done'),
+  });
+
+  if (session.status === 'CANCELLED') {
+    return (
+      <DetailGroup>
+        <DetailItem
+          icon="restore"
+          title={t('restore.action')}
+          detail={t('restore.hint')}
+          isDisabled={restore.isPending}
+          onPress={() => restore.submit({version: session.version})}
+        />
+      </DetailGroup>
+    );
+  }
+  return (
+    <DetailGroup>
+      <DetailItem
+        icon="calendar-clock-outline"
+        title={t('reschedule.title')}
+        detail={isMarked && t('reschedule.markedHint')}
+        isDisabled={isMarked}
+        onPress={() => navigation.navigate('Reschedule', {sessionId: session.id})}
+      />
+      <DetailItem
+        icon="calendar-remove-outline"
+        tone="error"
+        title={t('cancel.title')}
+        onPress={() => openSheet(CancelLessonSheet, {session})}
+      />
+    </DetailGroup>
+  );
+}

@@ -1,0 +1,72 @@
+import {formatDate} from '@otterlane/domain/dateFormats';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {AppText} from '../AppText';
+import {DetailGroup, DetailItem} from '../DetailGroup';
+import {Column} from '../layout/Flex';
+import {ProgressBar} from '../ProgressBar';
+
+function isExpired({expiresOn}, today) {
+  return expiresOn !== null && expiresOn < today;
+}
+
+function PackageItem({creditPackage, onPress}) {
+  const {t} = useTranslation('students');
+  const {lessonsBought, lessonsUsed, purchasedOn, expiresOn} = creditPackage;
+  const hasExpired = isExpired(creditPackage, useWorkspace().today);
+  const counts = {lessonsBought, lessonsUsed, lessonsLeft: lessonsBought - lessonsUsed};
+  const usage = t('package.usage', {...counts, date: formatDate(purchasedOn)});
+  const expiryKey = hasExpired ? 'package.expired' : 'package.expires';
+  return (
+    <DetailItem title={t(hasExpired ? 'package.unused' : 'package.left', counts)} onPress={onPress}>
+      <Column gap={6}>
+        <AppText variant="detail" tone="secondaryText">
+          {expiresOn ? t(expiryKey, {date: formatDate(expiresOn)}) : t('package.noExpiry')}
+        </AppText>
+        <ProgressBar
+          label={usage}
+          value={lessonsUsed}
+          maximum={lessonsBought}
+          tone={hasExpired ? 'secondaryText' : 'primary'}
+        />
+        <AppText variant="caption" tone="secondaryText">
+          {usage}
+        </AppText>
+      </Column>
+    </DetailItem>
+  );
+}
+
+/** Lists the packages that have lessons left, and the others on request. */
+export function PackageGroup({packages, onSelect}) {
+  const {t} = useTranslation('students');
+  const {today} = useWorkspace();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCurrent = item => item.lessonsUsed < item.lessonsBought && !isExpired(item, today);
+  const currentPackages = packages.filter(isCurrent);
+  const pastPackages = packages.filter(item => !isCurrent(item)).reverse();
+  return (
+    <DetailGroup title={t('package.title')}>
+      {currentPackages.length === 0 && (
+        <DetailItem icon="ticket-outline" tone="secondaryText" detail={t('package.none')} />
+      )}
+      {[...currentPackages, ...(isExpanded ? pastPackages : [])].map(creditPackage => (
+        <PackageItem
+          key={creditPackage.id}
+          creditPackage={creditPackage}
+          onPress={onSelect && (() => onSelect(creditPackage))}
+        />
+      ))}
+      {!isExpanded && pastPackages.length > 0 && (
+        <DetailItem
+          icon="history"
+          title={t('package.showPast', {count: pastPackages.length})}
+          trailing={null}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </DetailGroup>
+  );
+}

@@ -1,0 +1,110 @@
+import {keepPreviousData} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native-actions-sheet';
+
+import {getStudentsQuery} from '../../src/api/students';
+import {usePagedQuery} from '../../src/hooks/useApiQuery';
+import {useSearchText} from '../../src/hooks/useSearchText';
+import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {Avatar} from '../Avatar';
+import {Button} from '../Button';
+import {EmptyState} from '../EmptyState';
+import {Icon} from '../Icon';
+import {PagedList} from '../layout/PagedList';
+import {ListRow} from '../ListRow';
+import {SearchField} from '../SearchField';
+import {SheetBody} from '../sheets/SheetBody';
+
+function StudentSearchList({excludedIds = [], getRowProps}) {
+  const {t} = useTranslation('students');
+  const {text, setText, search} = useSearchText();
+  const studentsQuery = usePagedQuery(getStudentsQuery(useWorkspace().business.id, {search}), {
+    placeholderData: keepPreviousData,
+  });
+  return (
+    <>
+      <SearchField label={t('search')} value={text} onChangeText={setText} />
+      <PagedList
+        query={studentsQuery}
+        items={studentsQuery.data?.filter(student => !excludedIds.includes(student.id))}
+        renderItem={student => (
+          <ListRow
+            leading={<Avatar name={student.name} size={36} />}
+            title={student.name}
+            detail={student.birthYear && t('detail.born', student)}
+            style={styles.row}
+            {...getRowProps(student)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="account-search-outline"
+            title={t('noResults.title')}
+            message={t(search ? 'noResults.message' : 'picker.empty')}
+          />
+        }
+        renderScrollComponent={props => <ScrollView {...props} />}
+        refreshControl={undefined}
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+/** For openSheet. Closes with one student, who is not among `excludedIds`. */
+export function StudentPickerSheet({title, excludedIds, onClose}) {
+  return (
+    <SheetBody title={title} hasOwnList onClose={onClose}>
+      <StudentSearchList
+        excludedIds={excludedIds}
+        getRowProps={student => ({onPress: () => onClose(student)})}
+      />
+    </SheetBody>
+  );
+}
+
+/** For openSheet. Closes with an array of students. */
+export function StudentChecklistSheet({initialStudents, onClose}) {
+  const {t} = useTranslation('students');
+  const [students, setStudents] = useState(initialStudents);
+
+  function getRowProps(student) {
+    const isChecked = students.some(({id}) => id === student.id);
+    return {
+      role: 'checkbox',
+      'aria-checked': isChecked,
+      hasChevron: false,
+      trailing: (
+        <Icon
+          name={isChecked ? 'check-circle' : 'circle-outline'}
+          tone={isChecked ? 'primary' : 'secondaryText'}
+          size={24}
+        />
+      ),
+      onPress: () =>
+        setStudents(
+          isChecked ? students.filter(({id}) => id !== student.id) : [...students, student],
+        ),
+    };
+  }
+
+  return (
+    <SheetBody
+      title={t('picker.title')}
+      footer={
+        <Button
+          label={t('picker.done', {count: students.length})}
+          onPress={() => onClose(students)}
+        />
+      }
+      hasOwnList
+      onClose={onClose}
+    >
+      <StudentSearchList getRowProps={getRowProps} />
+    </SheetBody>
+  );
+}
+
+const styles = StyleSheet.create({list: {flexGrow: 1, gap: 8}, row: {paddingVertical: 8}});

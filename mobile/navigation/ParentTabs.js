@@ -1,0 +1,11 @@
+import {RoleTabs} from './RoleTabs';
+import {PARENT_SCREENS} from './screens/parentScreens';
+
+const PARENT_TABS = [
+  {screenName: 'Home', labelKey: 'tabs.home', icon: 'home-outline'},
+  {screenName: 'Settings', labelKey: 'tabs.settings', icon: 'cog-outline'},
+];
+
+export function ParentTabs() {
+  return <RoleTabs tabs={PARENT_TABS} screens={PARENT_SCREENS} />;
+}

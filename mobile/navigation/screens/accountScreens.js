@@ -1,0 +1,10 @@
+import {EditProfileScreen} from '../../screens/account/EditProfileScreen';
+import {SettingsScreen} from '../../screens/account/SettingsScreen';
+import {BusinessSetupScreen} from '../../screens/auth/BusinessSetupScreen';
+
+/** The screens that every signed-in user has. */
+export const ACCOUNT_SCREENS = [
+  {name: 'Settings', component: SettingsScreen, titleKey: 'tabs.settings'},
+  {name: 'EditProfile', component: EditProfileScreen, titleKey: 'account:profile.title'},
+  {name: 'BusinessSetup', component: BusinessSetupScreen, titleKey: 'business:setup.title'},
+];

@@ -1,0 +1,3 @@
+export function restrictScreens(permission, screens) {
+  return screens.map(screen => ({...screen, permission}));
+}

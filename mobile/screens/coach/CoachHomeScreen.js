@@ -1,0 +1,98 @@
+import {formatDay} from '@otterlane/domain/dateFormats';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {InvitationCards} from '../../components/account/InvitationCards';
+import {ChoiceChips} from '../../components/ChoiceChips';
+import {EmptyState} from '../../components/EmptyState';
+import {GreetingCard} from '../../components/GreetingCard';
+import {GroupHeading} from '../../components/GroupHeading';
+import {NeedsMarkingGroup} from '../../components/home/NeedsMarkingGroup';
+import {SetupChecklist} from '../../components/home/SetupChecklist';
+import {Column} from '../../components/layout/Flex';
+import {PagedList} from '../../components/layout/PagedList';
+import {AttendanceCard} from '../../components/lessons/AttendanceCard';
+import {StatTiles} from '../../components/StatTiles';
+import {getSessionCountsQuery, getSessionsQuery} from '../../src/api/sessions';
+import {useApiQuery, usePagedQuery} from '../../src/hooks/useApiQuery';
+import {useWorkspace} from '../../src/hooks/useWorkspace';
+
+function DaySummary({dayRange}) {
+  const {t} = useTranslation('home');
+  const {account, business, today} = useWorkspace();
+  const counts = useApiQuery(getSessionCountsQuery(business.id, dayRange)).data?.items[0];
+  return (
+    <Column gap={10}>
+      <GreetingCard name={account.user.name} summary={`${formatDay(today)} · ${business.name}`} />
+      {counts && (
+        <StatTiles
+          stats={[
+            {label: t('stats.lessons'), value: counts.sessionCount},
+            {label: t('stats.marked'), value: counts.completedCount, tone: 'success'},
+            {
+              label: t('stats.remaining'),
+              value: counts.sessionCount - counts.completedCount,
+              tone: 'primary',
+            },
+          ]}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function CoachHomeScreen({navigation}) {
+  const {t} = useTranslation('home');
+  const {business, membership, today, hasPermission} = useWorkspace();
+  const [coachMembershipId, setCoachMembershipId] = useState(null);
+  const dayRange = {from: today, to: today, coachMembershipId};
+  const sessionsQuery = usePagedQuery(getSessionsQuery(business.id, dayRange));
+  const canSchedule = hasPermission('manageSchedule');
+  const coachOptions = [
+    {value: null, label: t('lessons:calendar.allCoaches')},
+    {value: membership.id, label: t('myLessons')},
+  ];
+
+  const header = (
+    <Column gap={16}>
+      <DaySummary dayRange={dayRange} />
+      <InvitationCards />
+      {hasPermission('manageBusiness') && <SetupChecklist />}
+      {hasPermission('markAttendance') && (
+        <NeedsMarkingGroup coachMembershipId={coachMembershipId} />
+      )}
+      <Column>
+        <GroupHeading title={t('today')} />
+        {canSchedule && business.hasTeam && (
+          <ChoiceChips
+            options={coachOptions}
+            value={coachMembershipId}
+            onChange={setCoachMembershipId}
+          />
+        )}
+      </Column>
+    </Column>
+  );
+  const emptyState = canSchedule ? (
+    <EmptyState
+      icon="swim"
+      title={t('empty.scheduler')}
+      action={{
+        label: t('lessons:builder.title'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('ScheduleBuilder'),
+      }}
+    />
+  ) : (
+    <EmptyState icon="swim" title={t('empty.coach')} message={t('lessons:calendar.empty.coach')} />
+  );
+  return (
+    <PagedList
+      query={sessionsQuery}
+      header={header}
+      renderItem={session => <AttendanceCard session={session} />}
+      emptyState={emptyState}
+      initialNumToRender={5}
+    />
+  );
+}

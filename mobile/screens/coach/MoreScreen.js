@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+
+import {Avatar} from '../../components/Avatar';
+import {DetailGroup, DetailItem} from '../../components/DetailGroup';
+import {ScrollScreen} from '../../components/layout/ScrollScreen';
+import {ListRow} from '../../components/ListRow';
+import {MORE_MENU} from '../../navigation/moreMenu';
+import {useWorkspace} from '../../src/hooks/useWorkspace';
+
+export function MoreScreen({navigation}) {
+  const {t} = useTranslation('business');
+  const {account, business, membership, hasPermission} = useWorkspace();
+  const groups = Object.entries(MORE_MENU)
+    .map(([name, items]) => ({name, items: items.filter(item => hasPermission(item.permission))}))
+    .filter(group => group.items.length > 0);
+  return (
+    <ScrollScreen>
+      <ListRow
+        leading={<Avatar name={account.user.name} />}
+        title={account.user.name}
+        detail={t(`more.${membership.role}`, {businessName: business.name})}
+        onPress={() => navigation.navigate('Settings')}
+      />
+      {groups.map(({name, items}) => (
+        <DetailGroup key={name} title={t(`more.${name}`)}>
+          {items.map(({screenName, icon, textKey}) => (
+            <DetailItem
+              key={screenName}
+              icon={icon}
+              title={t(`${textKey}.title`)}
+              detail={t(`${textKey}.detail`)}
+              onPress={() => navigation.navigate(screenName)}
+            />
+          ))}
+        </DetailGroup>
+      ))}
+    </ScrollScreen>
+  );
+}

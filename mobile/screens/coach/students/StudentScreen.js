@@ -1,0 +1,119 @@
+import {formatDateAs} from '@otterlane/domain/dateFormats';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {Callout} from '../../../components/Callout';
+import {Hero} from '../../../components/Hero';
+import {QueryState} from '../../../components/layout/QueryState';
+import {ScrollScreen} from '../../../components/layout/ScrollScreen';
+import {UpcomingLessonItem} from '../../../components/lessons/UpcomingLessonItem';
+import {PreviewGroup} from '../../../components/PreviewGroup';
+import {StatTiles} from '../../../components/StatTiles';
+import {useBalanceSummary} from '../../../components/students/BalanceChip';
+import {CreditHistoryItem} from '../../../components/students/CreditHistoryItem';
+import {PackageGroup} from '../../../components/students/PackageGroup';
+import {ParentGroup} from '../../../components/students/ParentGroup';
+import {StudentActions} from '../../../components/students/StudentActions';
+import {getUpcomingSessionsQuery} from '../../../src/api/sessions';
+import {getCreditHistoryQuery, getStudentQuery} from '../../../src/api/students';
+import {useApiQuery, usePagedQuery} from '../../../src/hooks/useApiQuery';
+import {useWorkspace} from '../../../src/hooks/useWorkspace';
+
+function StudentSummary({student}) {
+  const {t} = useTranslation('students');
+  const {name, birthYear, notes, archived, remainingCredits, owedLessons, earliestExpiry} = student;
+  const {tone} = useBalanceSummary(student);
+  const stats = [
+    owedLessons > 0
+      ? {label: t('detail.owed'), value: owedLessons, tone}
+      : {label: t('detail.left'), value: remainingCredits, tone},
+    {
+      label: t('detail.nextExpiry'),
+      value: earliestExpiry ? formatDateAs(earliestExpiry, 'D MMM') : t('none'),
+    },
+  ];
+  return (
+    <>
+      <Hero name={name} detail={birthYear && t('detail.born', {birthYear})} />
+      {archived && (
+        <Callout
+          icon="archive-outline"
+          tone="warning"
+          title={t('filter.ARCHIVED')}
+          message={t('detail.archived')}
+        />
+      )}
+      <StatTiles stats={stats} />
+      {notes !== '' && (
+        <Callout icon="note-text-outline" title={t('detail.notes')} message={notes} />
+      )}
+    </>
+  );
+}
+
+export function StudentScreen({navigation, route}) {
+  const {studentId} = route.params;
+  const {t} = useTranslation('students');
+  const {today, hasPermission} = useWorkspace();
+  const studentQuery = useApiQuery(getStudentQuery(studentId));
+  const sessionsQuery = usePagedQuery(getUpcomingSessionsQuery(studentId, today));
+  const historyQuery = usePagedQuery(getCreditHistoryQuery(studentId));
+  const canEdit = hasPermission('editStudents');
+  const openScreen = (screenName, params) =>
+    navigation.navigate(screenName, {studentId, ...params});
+
+  return (
+    <QueryState query={studentQuery}>
+      {student => (
+        <ScrollScreen>
+          <StudentSummary student={student} />
+          {!student.archived && (canEdit || hasPermission('manageSchedule')) && (
+            <ButtonRow>
+              {canEdit && (
+                <Button
+                  label={t('package.add')}
+                  icon="plus"
+                  variant="tinted"
+                  isCompact
+                  onPress={() => openScreen('AddPackage')}
+                />
+              )}
+              {hasPermission('manageSchedule') && (
+                <Button
+                  label={t('lessons.add')}
+                  icon="calendar-plus-outline"
+                  variant="tinted"
+                  isCompact
+                  onPress={() => openScreen('ScheduleBuilder')}
+                />
+              )}
+            </ButtonRow>
+          )}
+          <PackageGroup
+            packages={student.packages}
+            onSelect={canEdit && (({id}) => openScreen('CorrectPackage', {packageId: id}))}
+          />
+          <PreviewGroup
+            title={t('lessons.title')}
+            query={sessionsQuery}
+            renderItem={session => <UpcomingLessonItem session={session} />}
+            emptyIcon="calendar-blank-outline"
+            emptyMessage={t('lessons.empty')}
+            onSeeAll={() => openScreen('StudentLessons')}
+          />
+          <PreviewGroup
+            title={t('history.title')}
+            query={historyQuery}
+            renderItem={entry => <CreditHistoryItem entry={entry} />}
+            emptyIcon="history"
+            emptyMessage={t('history.empty')}
+            onSeeAll={() => openScreen('CreditHistory')}
+          />
+          <ParentGroup student={student} />
+          {canEdit && <StudentActions student={student} />}
+        </ScrollScreen>
+      )}
+    </QueryState>
+  );
+}

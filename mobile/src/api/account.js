@@ -1,0 +1,23 @@
+import {apiClient} from './client';
+
+export const ACCOUNT_QUERY = {queryKey: ['account'], queryFn: () => apiClient.get('/me')};
+
+export function requestSignInCode(input) {
+  return apiClient.post('/auth/code', input);
+}
+
+export function verifySignInCode(input) {
+  return apiClient.post('/auth/verify', input);
+}
+
+export function revokeToken(token) {
+  return apiClient.post('/auth/sign-out', {}, {headers: {Authorization: `Bearer ${token}`}});
+}
+
+export function updateUser(changes, options) {
+  return apiClient.patch('/me', changes, options);
+}
+
+export function answerInvitation(invitationId, input, options) {
+  return apiClient.post(`/invitations/${invitationId}/answer`, input, options);
+}

@@ -1,0 +1,28 @@
+import {apiClient} from './client';
+
+/** Describes a GET request for useApiQuery. Its cache key is its path and parameters. */
+export function defineQuery(path, params = {}) {
+  return {queryKey: [path, params], queryFn: () => apiClient.get(path, {params})};
+}
+
+/** Describes a paged GET request for usePagedQuery. */
+export function definePagedQuery(path, params = {}) {
+  return {
+    queryKey: [path, params, 'paged'],
+    queryFn: ({pageParam}) =>
+      apiClient.get(path, {params: {limit: 50, ...params, cursor: pageParam}}),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+  };
+}
+
+/** Describes a POST request that saves nothing. It waits while `input` is undefined. */
+export function definePreviewQuery(path, input) {
+  return {
+    queryKey: [path, input],
+    queryFn: () => apiClient.post(path, input),
+    enabled: input !== undefined,
+    placeholderData: previousData => input && previousData,
+    gcTime: 0,
+  };
+}

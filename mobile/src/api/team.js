@@ -1,0 +1,5 @@
+import {defineQuery} from './defineQuery';
+
+export function getCoachesQuery(businessId) {
+  return defineQuery(`/businesses/${businessId}/coaches`);
+}

@@ -1,0 +1,36 @@
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {AppState} from 'react-native';
+
+import {ACCOUNT_QUERY} from './api/account';
+import {configureApiClient} from './api/client';
+import {queryClient} from './api/queryClient';
+import {clearSignedInUser} from './authentication';
+import {useAuthStore} from './stores/authStore';
+import {loadPreferences} from './stores/preferencesStore';
+
+function handleRequestError(services, error) {
+  if (error.code === 'UNAUTHENTICATED') {
+    clearSignedInUser(services);
+  } else if (error.status === 403) {
+    // The user's permissions have changed, and the tabs and buttons must follow.
+    queryClient.invalidateQueries({queryKey: ACCOUNT_QUERY.queryKey});
+  }
+}
+
+function subscribeToForeground(setFocused) {
+  const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'));
+  return () => subscription.remove();
+}
+
+/** Connects the API client and the stores to `services`, and loads the stored state. */
+export async function startApp(services) {
+  configureApiClient({
+    apiUrl: services.apiUrl,
+    onError: error => handleRequestError(services, error),
+  });
+  onlineManager.setEventListener(setOnline => services.network.subscribe(setOnline));
+  focusManager.setEventListener(subscribeToForeground);
+
+  await loadPreferences(services.storage);
+  useAuthStore.setState({token: await services.tokenStore.readToken()});
+}

@@ -1,0 +1,48 @@
+import {cleanup, configure} from '@testing-library/react-native';
+
+import {TEST_START_INSTANT} from '../../../backend/test/support/fixtures';
+import {queryClient} from '../../src/api/queryClient';
+import {useSheetStore} from '../../src/stores/sheetStore';
+import {useToastStore} from '../../src/stores/toastStore';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({asyncUtilTimeout: 20000});
+
+// Responses arrive at their own pace, outside any act() scope, and tests wait with findBy queries.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// The phone has the server's date. Timers stay real, because requests go to a real server.
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date(TEST_START_INSTANT),
+    advanceTimers: true,
+    doNotFake: [
+      'cancelAnimationFrame',
+      'clearImmediate',
+      'clearInterval',
+      'clearTimeout',
+      'hrtime',
+      'nextTick',
+      'performance',
+      'queueMicrotask',
+      'requestAnimationFrame',
+      'setImmediate',
+      'setInterval',
+      'setTimeout',
+    ],
+  });
+});
+
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+  useSheetStore.setState({sheet: null});
+  useToastStore.setState({toast: null});
+  jest.useRealTimers();
+});
