@@ -1,0 +1,5 @@
+export const TEST_LOGINS = {
+  owner: 'owner@otterlane.test',
+  coach: 'coach@otterlane.test',
+  parent: 'parent@otterlane.test',
+};

@@ -1,0 +1,12 @@
+import {AppRegistry} from 'react-native';
+
+import {App} from '../../mobile/App';
+import {loadFonts} from './loadFonts';
+import {previewServices} from './previewServices';
+
+await loadFonts();
+AppRegistry.registerComponent('Otterlane', () => App);
+AppRegistry.runApplication('Otterlane', {
+  rootTag: document.getElementById('root'),
+  initialProps: {services: previewServices},
+});
