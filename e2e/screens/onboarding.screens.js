@@ -1,0 +1,55 @@
+import {test} from '../support/screenshotTest.js';
+import {enterEmailedCode, requestCode} from '../support/signIn.js';
+
+test('a new owner', async ({app, capture}) => {
+  await app.launch();
+  await capture('sign-in');
+  await requestCode(app, 'mei@example.com');
+  await app.fillField('Sign-in code', '418');
+  await capture('sign-in-code');
+  await enterEmailedCode(app, 'mei@example.com');
+  await app.fillField('Your name', 'Mei Tan');
+  await capture('sign-in-name');
+  await app.tapButton('Continue');
+  await app.tapControl('radio', /I run lessons/);
+  await capture('sign-in-role');
+  await app.tapButton('Continue');
+  await app.fillField('Business name', 'Swim with Mei');
+  await app.fillField('PayNow mobile number', '6123 4567');
+  await app.tapButton('Create business');
+  await capture('business-setup-invalid');
+  await app.fillField('PayNow mobile number', '9123 4567');
+  await app.tapButton(/^Timezone/);
+  await capture('business-timezone');
+  await app.tapButton('Done');
+  await app.tapButton('Create business');
+  await app.expectText('Add your first student');
+  await capture('home-empty');
+  await app.openTab('Calendar');
+  await capture('calendar-empty');
+  await app.openTab('Students');
+  await capture('students-empty');
+});
+
+test('settings and errors', async ({app, demo, capture, page}) => {
+  await app.launch(demo.owner);
+  await app.openTab('More');
+  await capture('more');
+  await app.tapButton(/^Business settings/);
+  await capture('business-settings', {height: 1300});
+  await app.tapButton('Back');
+  await app.tapButton(/^My settings/);
+  await capture('settings');
+  await app.tapButton('Edit profile');
+  await app.fillField('Your name', 'Tan Mei Ling');
+  await page.route('**/api/**', route => route.abort());
+  await app.tapButton('Save');
+  await capture('profile-save-failed');
+  await app.tapButton('Dismiss');
+  await app.tapButton('Back');
+  await capture('profile-discard');
+  await app.tapButton('Discard');
+  await app.openTab('Students');
+  await app.expectText("Couldn't load this");
+  await capture('students-error');
+});
