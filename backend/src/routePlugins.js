@@ -1,27 +1,51 @@
 import {registerAccountRoutes} from './accounts/accountRoutes.js';
+import {registerAssignmentRoutes} from './assignment/assignmentRoutes.js';
+import {registerTimeOffRoutes} from './assignment/timeOffRoutes.js';
 import {registerAttendanceRoutes} from './attendance/attendanceRoutes.js';
 import {registerAuthRoutes} from './auth/authRoutes.js';
 import {registerBusinessRoutes} from './businesses/businessRoutes.js';
+import {registerBulkCancellationRoutes} from './cancellations/bulkCancellationRoutes.js';
+import {registerClosureRoutes} from './cancellations/closureRoutes.js';
 import {registerCreditRoutes} from './credits/creditRoutes.js';
+import {registerDiscountRoutes} from './discounts/discountRoutes.js';
+import {registerFamilyInvoiceRoutes} from './families/familyInvoiceRoutes.js';
+import {registerFamilyRoutes} from './families/familyRoutes.js';
 import {registerHealthRoutes} from './http/healthRoutes.js';
 import {registerInvitationRoutes} from './invitations/invitationRoutes.js';
+import {registerInvoiceRoutes} from './invoices/invoiceRoutes.js';
 import {registerInboxRoutes} from './notifications/inboxRoutes.js';
+import {registerDeviceTokenRoutes} from './push/deviceTokenRoutes.js';
+import {registerReminderRoutes} from './reminders/reminderRoutes.js';
+import {registerSaleRoutes} from './sales/saleRoutes.js';
 import {registerCalendarRoutes} from './scheduling/calendarRoutes.js';
 import {registerSchedulingRoutes} from './scheduling/schedulingRoutes.js';
+import {registerParentLinkRoutes} from './students/parentLinkRoutes.js';
 import {registerStudentRoutes} from './students/studentRoutes.js';
 import {registerCoachRoutes} from './team/coachRoutes.js';
 
 export const ROUTE_PLUGINS = [
   registerAccountRoutes,
+  registerAssignmentRoutes,
   registerAttendanceRoutes,
   registerAuthRoutes,
+  registerBulkCancellationRoutes,
   registerBusinessRoutes,
   registerCalendarRoutes,
+  registerClosureRoutes,
   registerCoachRoutes,
   registerCreditRoutes,
+  registerDeviceTokenRoutes,
+  registerDiscountRoutes,
+  registerFamilyInvoiceRoutes,
+  registerFamilyRoutes,
   registerHealthRoutes,
   registerInboxRoutes,
   registerInvitationRoutes,
+  registerInvoiceRoutes,
+  registerParentLinkRoutes,
+  registerReminderRoutes,
+  registerSaleRoutes,
   registerSchedulingRoutes,
   registerStudentRoutes,
+  registerTimeOffRoutes,
 ];

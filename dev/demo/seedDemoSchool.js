@@ -10,9 +10,13 @@ import {createApp} from '../../backend/src/createApp.js';
 import {createDevDependencies} from '../createDevDependencies.js';
 import {createFakeClock} from '../fakeClock.js';
 import {signInWithoutCode} from '../signInWithoutCode.js';
+import {seedAbsences} from './seedAbsences.js';
+import {seedClosures} from './seedClosures.js';
+import {seedInvoices} from './seedInvoices.js';
 import {seedAttendance, seedLessonChanges, seedSeries} from './seedLessons.js';
 import {seedPackages} from './seedPackages.js';
 import {seedPeople} from './seedPeople.js';
+import {seedTeamChanges} from './seedTeamChanges.js';
 
 const HISTORY_DAYS = 35;
 
@@ -20,10 +24,7 @@ const HISTORY_DAYS = 35;
 const HISTORY_STEPS = [seedPackages, seedSeries, seedAttendance];
 
 // These start with the clock two hours before now.
-const RECENT_STEPS = [
-  // Lessons
-  seedLessonChanges,
-];
+const RECENT_STEPS = [seedLessonChanges, seedInvoices, seedTeamChanges, seedAbsences, seedClosures];
 
 async function runSteps(demo, steps, instant) {
   for (const step of steps) {

@@ -4,11 +4,24 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon} from '../components/Icon';
 import {TopBar} from '../components/layout/TopBar';
+import {InboxButton} from '../components/notifications/InboxButton';
+import {SyncBanner} from '../components/offline/SyncBanner';
 import {FONTS, useAppTheme} from '../src/theme';
 import {ScreenStack} from './ScreenStack';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 58;
+
+function TabHeader(props) {
+  return (
+    <>
+      <TopBar {...props}>
+        <InboxButton />
+      </TopBar>
+      <SyncBanner />
+    </>
+  );
+}
 
 /**
  * Each of `tabs` is `{screenName, labelKey, icon}`, and its route is `<screenName>Tab`. Every tab's
@@ -37,7 +50,7 @@ export function RoleTabs({tabs, screens}) {
             tabBarIcon: ({color}) => <Icon name={icon} color={color} size={24} />,
           }}
         >
-          {() => <ScreenStack screens={screens} initialRouteName={screenName} Header={TopBar} />}
+          {() => <ScreenStack screens={screens} initialRouteName={screenName} Header={TabHeader} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

@@ -1,5 +1,40 @@
 /** The groups of the More tab. `textKey` leads to an item's `title` and `detail` strings. */
 export const MORE_MENU = {
+  school: [
+    {
+      screenName: 'Team',
+      icon: 'account-group-outline',
+      textKey: 'team:menu',
+      permission: 'manageBusiness',
+    },
+    {
+      screenName: 'TimeOff',
+      icon: 'account-clock-outline',
+      textKey: 'team:timeOffMenu',
+      permission: 'manageSchedule',
+      needsTeam: true,
+    },
+    {
+      screenName: 'Closures',
+      icon: 'calendar-remove-outline',
+      textKey: 'cancellations:menu',
+      permission: 'manageSchedule',
+    },
+  ],
+  billing: [
+    {
+      screenName: 'PackageOffers',
+      icon: 'ticket-outline',
+      textKey: 'sales:menu',
+      permission: 'manageInvoices',
+    },
+    {
+      screenName: 'Discounts',
+      icon: 'tag-outline',
+      textKey: 'discounts:menu',
+      permission: 'manageInvoices',
+    },
+  ],
   settings: [
     {
       screenName: 'BusinessSettings',

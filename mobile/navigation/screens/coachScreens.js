@@ -2,8 +2,11 @@ import {BusinessSettingsScreen} from '../../screens/coach/BusinessSettingsScreen
 import {CoachHomeScreen} from '../../screens/coach/CoachHomeScreen';
 import {MoreScreen} from '../../screens/coach/MoreScreen';
 import {ACCOUNT_SCREENS} from './accountScreens';
+import {CANCELLATION_SCREENS} from './cancellationScreens';
+import {INVOICE_SCREENS} from './invoiceScreens';
 import {LESSON_SCREENS} from './lessonScreens';
 import {STUDENT_SCREENS} from './studentScreens';
+import {TEAM_SCREENS} from './teamScreens';
 
 export const COACH_SCREENS = [
   {name: 'Home', component: CoachHomeScreen, titleKey: 'tabs.home'},
@@ -17,4 +20,7 @@ export const COACH_SCREENS = [
   ...ACCOUNT_SCREENS,
   ...LESSON_SCREENS,
   ...STUDENT_SCREENS,
+  ...CANCELLATION_SCREENS,
+  ...INVOICE_SCREENS,
+  ...TEAM_SCREENS,
 ];

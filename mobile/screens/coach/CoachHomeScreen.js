@@ -3,6 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {InvitationCards} from '../../components/account/InvitationCards';
+import {ButtonRow} from '../../components/ButtonRow';
+import {CancelTodayButton} from '../../components/cancellations/CancelTodayButton';
 import {ChoiceChips} from '../../components/ChoiceChips';
 import {EmptyState} from '../../components/EmptyState';
 import {GreetingCard} from '../../components/GreetingCard';
@@ -13,6 +15,8 @@ import {Column} from '../../components/layout/Flex';
 import {PagedList} from '../../components/layout/PagedList';
 import {AttendanceCard} from '../../components/lessons/AttendanceCard';
 import {StatTiles} from '../../components/StatTiles';
+import {CoverageCallout} from '../../components/team/CoverageCallout';
+import {CoverCoachButton} from '../../components/team/CoverCoachButton';
 import {getSessionCountsQuery, getSessionsQuery} from '../../src/api/sessions';
 import {useApiQuery, usePagedQuery} from '../../src/hooks/useApiQuery';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
@@ -57,7 +61,14 @@ export function CoachHomeScreen({navigation}) {
     <Column gap={16}>
       <DaySummary dayRange={dayRange} />
       <InvitationCards />
+      {canSchedule && business.hasTeam && <CoverageCallout />}
       {hasPermission('manageBusiness') && <SetupChecklist />}
+      {canSchedule && sessionsQuery.data?.length > 0 && (
+        <ButtonRow>
+          {business.hasTeam && <CoverCoachButton />}
+          <CancelTodayButton />
+        </ButtonRow>
+      )}
       {hasPermission('markAttendance') && (
         <NeedsMarkingGroup coachMembershipId={coachMembershipId} />
       )}

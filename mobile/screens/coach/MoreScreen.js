@@ -10,8 +10,10 @@ import {useWorkspace} from '../../src/hooks/useWorkspace';
 export function MoreScreen({navigation}) {
   const {t} = useTranslation('business');
   const {account, business, membership, hasPermission} = useWorkspace();
+  const isAvailable = item =>
+    hasPermission(item.permission) && (business.hasTeam || !item.needsTeam);
   const groups = Object.entries(MORE_MENU)
-    .map(([name, items]) => ({name, items: items.filter(item => hasPermission(item.permission))}))
+    .map(([name, items]) => ({name, items: items.filter(isAvailable)}))
     .filter(group => group.items.length > 0);
   return (
     <ScrollScreen>

@@ -4,6 +4,8 @@ import {InvitationCards} from '../../components/account/InvitationCards';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryState} from '../../components/layout/QueryState';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
+import {NotificationPrompt} from '../../components/notifications/NotificationPrompt';
+import {UnpaidInvoices} from '../../components/payments/UnpaidInvoices';
 import {StudentRow} from '../../components/students/StudentRow';
 import {getStudentQuery} from '../../src/api/students';
 import {useApiQuery} from '../../src/hooks/useApiQuery';
@@ -22,6 +24,8 @@ export function ParentHomeScreen() {
   return (
     <ScrollScreen>
       <InvitationCards />
+      <UnpaidInvoices />
+      <NotificationPrompt />
       {children.map(child => (
         <ChildBalance key={child.id} studentId={child.id} />
       ))}

@@ -1,7 +1,15 @@
 export {default as account} from './en/account.json';
 export {default as business} from './en/business.json';
+export {default as cancellations} from './en/cancellations.json';
 export {default as common} from './en/common.json';
+export {default as discounts} from './en/discounts.json';
 export {default as home} from './en/home.json';
+export {default as invoices} from './en/invoices.json';
 export {default as lessons} from './en/lessons.json';
+export {default as notifications} from './en/notifications.json';
+export {default as offline} from './en/offline.json';
 export {default as parent} from './en/parent.json';
+export {default as payments} from './en/payments.json';
+export {default as sales} from './en/sales.json';
 export {default as students} from './en/students.json';
+export {default as team} from './en/team.json';

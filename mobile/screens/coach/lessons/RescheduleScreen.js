@@ -80,7 +80,7 @@ function RescheduleForm({session, navigation}) {
         <Callout tone="error" icon="alert-circle-outline" message={describeError(previewError)} />
       )}
       <ConflictCallout conflicts={preview?.conflicts} />
-      {hasTeam && <CoachField />}
+      {hasTeam && <CoachField session={session} />}
       <LocationField />
       <DurationField />
     </FormScreen>

@@ -1,0 +1,3 @@
+export function CancelTodayButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnpaidInvoices() {
+  return null;
+}

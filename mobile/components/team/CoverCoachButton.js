@@ -1,0 +1,3 @@
+export function CoverCoachButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CoverageCallout() {
+  return null;
+}

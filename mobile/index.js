@@ -1,0 +1,35 @@
+import {AppRegistry} from 'react-native';
+
+import {App} from './App';
+import {name as appName} from './app.json';
+import {apiUrl} from './src/services/apiUrl';
+import {clipboard} from './src/services/clipboard';
+import {DateTimePicker} from './src/services/DateTimePicker';
+import {filePicker} from './src/services/filePicker';
+import {links} from './src/services/links';
+import {network} from './src/services/network';
+import {photoLibrary} from './src/services/photoLibrary';
+import {sharing} from './src/services/sharing';
+import {storage} from './src/services/storage';
+import {systemAppearance} from './src/services/systemAppearance';
+import {tokenStore} from './src/services/tokenStore';
+
+const services = {
+  apiUrl,
+  clipboard,
+  DateTimePicker,
+  filePicker,
+  links,
+  network,
+  photoLibrary,
+  sharing,
+  storage,
+  systemAppearance,
+  tokenStore,
+};
+
+function PhoneApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,0 +1,1 @@
+export const PARENT_INVOICE_SCREENS = [];
