@@ -13,3 +13,8 @@ export function normalizePayNowProxy(payNowType, text) {
   const match = MOBILE_PATTERN.exec(compactText);
   return match && `+65${match[1]}`;
 }
+
+/** Returns a normalised proxy as a payer types it: bank apps take a mobile number without `+65`. */
+export function formatPayNowProxy(payNowProxy) {
+  return payNowProxy.replace(/^\+65/, '');
+}
