@@ -1,0 +1,46 @@
+import {formatDate} from '@otterlane/domain/dateFormats';
+import {formatMoney} from '@otterlane/domain/money';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../AppText';
+import {Avatar} from '../Avatar';
+import {Row} from '../layout/Flex';
+import {ListRow} from '../ListRow';
+import {InvoiceStatusChip} from './InvoiceStatusChip';
+import {useAudience} from './useAudience';
+
+function useDateText({status, dueDate, receivedOn}) {
+  const {t} = useTranslation('payments');
+  if (status === 'PAID' || status === 'VOID') {
+    return receivedOn && formatDate(receivedOn);
+  }
+  return t('dueOn', {date: formatDate(dueDate)});
+}
+
+/** Staff tell invoices apart by number, and a parent by school. */
+export function InvoiceRow({invoice, onPress}) {
+  const {studentName, number, issuer, status, totalCents} = invoice;
+  const source = useAudience() === 'parent' ? issuer.name : number;
+  const dateText = useDateText(invoice);
+  return (
+    <ListRow leading={<Avatar name={studentName} />} title={studentName} onPress={onPress}>
+      <Row>
+        <AppText variant="bodyStrong" isStruck={status === 'VOID'} style={styles.total}>
+          {formatMoney(totalCents)}
+        </AppText>
+        <AppText variant="detail" tone="secondaryText" numberOfLines={1}>
+          {source}
+        </AppText>
+      </Row>
+      <Row gap={6} isWrapping>
+        <InvoiceStatusChip invoice={invoice} />
+        <AppText variant="detail" tone="secondaryText">
+          {dateText}
+        </AppText>
+      </Row>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({total: {flexShrink: 0}});
