@@ -1,11 +1,13 @@
+import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
+import {useIsOnline} from '../src/hooks/useIsOnline';
 import {getTint, MIN_TOUCH_SIZE, useAppTheme} from '../src/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-/** `variant` is `filled`, `tinted` or `plain`. */
+/** `variant` is `filled`, `tinted` or `plain`. `requiresNetwork` disables it while offline. */
 export function Button({
   label,
   icon,
@@ -14,17 +16,21 @@ export function Button({
   isCompact,
   isLoading = false,
   isDisabled,
+  requiresNetwork,
   style,
   ...props
 }) {
+  const {t} = useTranslation();
   const {colors} = useAppTheme();
+  const isDisabledOffline = !useIsOnline() && requiresNetwork;
   const backgroundColor = {filled: colors[tone], tinted: getTint(colors[tone])}[variant];
   const contentTone = variant === 'filled' ? 'onPrimary' : tone;
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      accessibilityHint={isDisabledOffline ? t('requiresNetwork') : undefined}
+      isDisabled={isDisabled || isLoading || isDisabledOffline}
       style={[styles.button, isCompact && styles.compact, {backgroundColor}, style]}
       {...props}
     >

@@ -1,5 +1,7 @@
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useIsOnline} from '../src/hooks/useIsOnline';
 import {createStylesHook} from '../src/theme';
 import {AppText} from './AppText';
 import {Card} from './Card';
@@ -22,7 +24,10 @@ export function DetailGroup({title, action, children}) {
   );
 }
 
-/** `label` is a caption above `title`, `detail` is a line below it, and `children` follow. */
+/**
+ * `label` is a caption above `title`, `detail` is a line below it, and `children` follow. While
+ * offline, an item that `requiresNetwork` is disabled and gives the reason.
+ */
 export function DetailItem({
   icon,
   tone,
@@ -32,12 +37,20 @@ export function DetailItem({
   detail,
   trailing,
   isDense,
+  isDisabled,
+  requiresNetwork,
   children,
   ...props
 }) {
+  const {t} = useTranslation();
   const styles = useStyles();
+  const isDisabledOffline = !useIsOnline() && requiresNetwork;
   return (
-    <Touchable style={[styles.item, isDense && styles.denseItem]} {...props}>
+    <Touchable
+      isDisabled={isDisabled || isDisabledOffline}
+      style={[styles.item, isDense && styles.denseItem]}
+      {...props}
+    >
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column gap={isDense ? 0 : 2} isFilling>
         {Boolean(label) && (
@@ -55,6 +68,7 @@ export function DetailItem({
             {detail}
           </AppText>
         )}
+        {isDisabledOffline && <AppText variant="detailStrong">{t('requiresNetwork')}</AppText>}
         {children}
       </Column>
       {trailing === undefined && props.onPress ? <Icon name="chevron-right" /> : trailing}

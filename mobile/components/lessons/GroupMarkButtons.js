@@ -47,6 +47,7 @@ export function GroupMarkButtons({session, markStudents, onCancel}) {
             tone="secondaryText"
             isCompact
             style={styles.button}
+            requiresNetwork
             onPress={onCancel}
           />
         )}

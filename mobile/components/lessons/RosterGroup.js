@@ -30,6 +30,7 @@ export function RosterGroup({session}) {
           label: t('roster.remove'),
           icon: 'account-minus-outline',
           tone: 'error',
+          requiresNetwork: true,
           onChoose: () => removeStudent(student),
         },
     ].filter(Boolean);
@@ -38,7 +39,14 @@ export function RosterGroup({session}) {
   return (
     <DetailGroup
       title={t('roster.title', {count: session.students.length})}
-      action={canChangeRoster && {label: t('roster.add'), icon: 'plus', onPress: addStudent}}
+      action={
+        canChangeRoster && {
+          label: t('roster.add'),
+          icon: 'plus',
+          requiresNetwork: true,
+          onPress: addStudent,
+        }
+      }
     >
       {session.students.map(student => (
         <RosterItem

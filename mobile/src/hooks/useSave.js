@@ -1,4 +1,4 @@
-import {useMutation} from '@tanstack/react-query';
+import {onlineManager, useMutation} from '@tanstack/react-query';
 import {nanoid} from 'nanoid/non-secure';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +10,8 @@ import {dismissToast, displayToast} from '../stores/toastStore';
 /**
  * Runs a write, then refreshes what is on screen. `submit(input)` calls `request(input, options)`,
  * where `options` carries the idempotency key. A failure shows beside the field of `form` that the
- * server names, or else in a toast, with Retry when the outcome is unknown.
+ * server names, or else in a toast, with Retry when the outcome is unknown. While offline, nothing
+ * is sent and a toast gives the reason.
  */
 export function useSave({request, form, successMessage, onSuccess}) {
   const {t} = useTranslation();
@@ -48,10 +49,19 @@ export function useSave({request, form, successMessage, onSuccess}) {
       form.setError(fieldName, {message}, {shouldFocus: true});
       return;
     }
-    const action = error.isRetryable && {label: t('retry'), onPress: () => mutation.mutate(input)};
+    const action = error.isRetryable && {label: t('retry'), onPress: () => submitInput(input)};
     errorToast.current = displayToast({message, tone: 'error', action});
     if (error.status === 409) {
       queryClient.invalidateQueries();
+    }
+  }
+
+  function submitInput(input) {
+    if (onlineManager.isOnline()) {
+      mutation.mutate(input);
+    } else {
+      const action = {label: t('retry'), onPress: () => submitInput(input)};
+      errorToast.current = displayToast({message: t('offlineSave'), tone: 'warning', action});
     }
   }
 
@@ -61,7 +71,7 @@ export function useSave({request, form, successMessage, onSuccess}) {
     onError: handleError,
   });
   return {
-    submit: input => mutation.mutate(input),
+    submit: submitInput,
     isPending: mutation.isPending,
     hasSaved: () => hasSaved.current,
   };
