@@ -11,6 +11,7 @@ import {registerDiscountRoutes} from './discounts/discountRoutes.js';
 import {registerFamilyInvoiceRoutes} from './families/familyInvoiceRoutes.js';
 import {registerFamilyRoutes} from './families/familyRoutes.js';
 import {registerHealthRoutes} from './http/healthRoutes.js';
+import {registerImportRoutes} from './imports/importRoutes.js';
 import {registerInvitationRoutes} from './invitations/invitationRoutes.js';
 import {registerInvoiceRoutes} from './invoices/invoiceRoutes.js';
 import {registerInboxRoutes} from './notifications/inboxRoutes.js';
@@ -39,6 +40,7 @@ export const ROUTE_PLUGINS = [
   registerFamilyInvoiceRoutes,
   registerFamilyRoutes,
   registerHealthRoutes,
+  registerImportRoutes,
   registerInboxRoutes,
   registerInvitationRoutes,
   registerInvoiceRoutes,
