@@ -8,6 +8,7 @@ import {useAuthStore} from '../src/stores/authStore';
 import {PARENT_WORKSPACE_ID} from '../src/stores/preferencesStore';
 import {useAppTheme} from '../src/theme';
 import {CoachTabs} from './CoachTabs';
+import {DestinationOpener} from './DestinationOpener';
 import {EntryStack} from './EntryStack';
 import {ParentTabs} from './ParentTabs';
 import {
@@ -28,10 +29,7 @@ function NavigationFrame({children}) {
 }
 
 function WorkspaceScreens() {
-  const {account, workspaceId, membership} = useWorkspace();
-  if (account.user.name === '') {
-    return <EntryStack key="name" screens={NAME_SCREENS} />;
-  }
+  const {workspaceId, membership} = useWorkspace();
   if (workspaceId === PARENT_WORKSPACE_ID) {
     return <ParentTabs />;
   }
@@ -47,9 +45,17 @@ function WorkspaceScreens() {
 
 // The key discards the navigation state of the previous workspace.
 function WorkspaceNavigator() {
+  const {account, workspaceId} = useWorkspace();
   return (
-    <NavigationFrame key={useWorkspace().workspaceId}>
-      <WorkspaceScreens />
+    <NavigationFrame key={workspaceId}>
+      {account.user.name === '' ? (
+        <EntryStack screens={NAME_SCREENS} />
+      ) : (
+        <>
+          <WorkspaceScreens />
+          <DestinationOpener />
+        </>
+      )}
     </NavigationFrame>
   );
 }

@@ -29,9 +29,8 @@ function LoadedWorkspaceProvider({account, children}) {
   const preferredId = usePreferencesStore(state => state.workspaceId);
   const workspaceId = resolveWorkspaceId(account, preferredId);
   const membership = account.memberships.find(({businessId}) => businessId === workspaceId);
-  const today = useToday(
-    (membership?.business ?? account.children[0])?.timezone ?? DEFAULT_TIMEZONE,
-  );
+  const timezone = (membership?.business ?? account.children[0])?.timezone ?? DEFAULT_TIMEZONE;
+  const today = useToday(timezone);
 
   // Stores the first default, so that a later membership does not move the user elsewhere.
   useEffect(() => {
@@ -46,10 +45,11 @@ function LoadedWorkspaceProvider({account, children}) {
       workspaceId,
       membership,
       business: membership?.business,
+      timezone,
       today,
       hasPermission: permission => hasPermission(membership, permission),
     }),
-    [account, workspaceId, membership, today],
+    [account, workspaceId, membership, timezone, today],
   );
   return <WorkspaceContext value={workspace}>{children}</WorkspaceContext>;
 }

@@ -2,11 +2,14 @@ import {useEffect} from 'react';
 
 import {useServices} from '../services/ServicesContext';
 import {useAuthStore} from '../stores/authStore';
+import {requestDestination} from '../stores/destinationStore';
 
 function handleLink(url) {
   const [path, queryString] = url.replace('otterlane://', '').split('?');
   if (path === 'invitation') {
     useAuthStore.setState({invitedEmail: new URLSearchParams(queryString).get('email')});
+  } else if (path === 'inbox') {
+    requestDestination({screenName: 'Inbox'});
   }
 }
 
