@@ -11,3 +11,6 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_CALENDAR_RANGE_DAYS = 120;
 export const MAX_PAGE_SIZE = 200;
+export const MAX_ITEM_QUANTITY = 10000;
+export const MAX_VALIDITY_DAYS = 3650;
+export const MAX_RENEWALS_PER_REQUEST = 1000;

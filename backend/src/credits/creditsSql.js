@@ -41,6 +41,16 @@ export function insertPackages(transaction, packages, now) {
   );
 }
 
+/** Leaves the lessons that the package paid for as owed. */
+export async function deletePackage(transaction, {id, studentId}) {
+  await executeStatement(
+    transaction,
+    sql`UPDATE attendance SET credit_package_id = NULL
+        WHERE student_id = ${studentId} AND credit_package_id = ${id}`,
+  );
+  await executeStatement(transaction, sql`DELETE FROM credit_packages WHERE id = ${id}`);
+}
+
 export function insertPackageCorrection(transaction, previousPackage, correctedPackage, now) {
   return executeStatement(
     transaction,

@@ -1,0 +1,25 @@
+import {createSentInvoice} from '../../support/invoiceFixtures.js';
+
+const MANAGERS = ['owner', 'manageInvoices'];
+
+export const ALLOWED_ROLES = {
+  'GET /businesses/:businessId/invoices': MANAGERS,
+  'POST /businesses/:businessId/invoices': MANAGERS,
+  'GET /businesses/:businessId/invoice-summary': MANAGERS,
+  'POST /businesses/:businessId/invoice-reissues': ['owner'],
+  'GET /invoices/:invoiceId': [...MANAGERS, 'parent'],
+  'PATCH /invoices/:invoiceId': MANAGERS,
+  'DELETE /invoices/:invoiceId': MANAGERS,
+  'POST /invoices/:invoiceId/send': MANAGERS,
+  'POST /invoices/:invoiceId/resend': MANAGERS,
+  'POST /invoices/:invoiceId/copy': MANAGERS,
+  'POST /invoices/:invoiceId/void': MANAGERS,
+  'POST /invoices/:invoiceId/mark-paid': MANAGERS,
+  'POST /invoices/:invoiceId/undo-payment': MANAGERS,
+  'POST /invoices/:invoiceId/claim-payment': ['parent'],
+  'POST /invoices/:invoiceId/reject-claim': ['owner'],
+};
+
+export async function createPathParameters({school, student}) {
+  return {invoiceId: (await createSentInvoice(school, student)).id};
+}
