@@ -1,8 +1,18 @@
 import {z} from 'zod';
 
-import {allowBlank, describeRule, emailSchema, nameSchema, notesSchema} from './common.js';
+import {
+  allowBlank,
+  createTextSchema,
+  describeRule,
+  emailSchema,
+  instantSchema,
+  nameSchema,
+  notesSchema,
+} from './common.js';
 
 export const STUDENT_FILTERS = ['ACTIVE', 'LOW', 'EXPIRING', 'OWING', 'ARCHIVED'];
+
+const MAX_ABSENCE_NOTE_LENGTH = 200;
 
 const birthYearSchema = z
   .int()
@@ -19,3 +29,11 @@ export const createStudentSchema = z.object({
 });
 
 export const updateStudentSchema = createStudentSchema.omit({parentEmail: true}).partial();
+
+export const parentLinkSchema = z.object({email: emailSchema});
+
+/** `startsAt` is the start that the parent saw, so that a report cannot apply to a moved session. */
+export const reportAbsenceSchema = z.object({
+  startsAt: instantSchema,
+  note: allowBlank(createTextSchema(MAX_ABSENCE_NOTE_LENGTH)),
+});
