@@ -44,18 +44,9 @@ function renderItems({itemHeadings, items}) {
 }
 
 function renderTotalRow({label, value}, className) {
-  return html`<p class="row ${className}">
-    <span class="fill">${label}</span><span>${value}</span>
+  return html`<p class="row total ${className}">
+    <span class="total-label">${label}</span><span class="total-amount">${value}</span>
   </p>`;
-}
-
-function renderTotals({subtotalFields, totalField, gstField}) {
-  const rows = [
-    subtotalFields.map(field => renderTotalRow(field, 'body')),
-    renderTotalRow(totalField, 'heading'),
-    gstField && renderTotalRow(gstField, 'detail'),
-  ];
-  return html`<section class="totals">${rows}</section>`;
 }
 
 function renderPayNowField({label, value}) {
@@ -75,9 +66,20 @@ function renderPayNow({title, instructions, qrDrawing: {size, path}, fields}) {
   </section>`;
 }
 
+function renderClosing({subtotalFields, totalField, gstField, payNow, paymentNote, footer}) {
+  const parts = [
+    subtotalFields.map(field => renderTotalRow(field, 'body')),
+    renderTotalRow(totalField, 'heading'),
+    gstField && renderTotalRow(gstField, 'detail'),
+    payNow ? renderPayNow(payNow) : html`<p class="panel body">${paymentNote}</p>`,
+    html`<footer class="footer">${footer}</footer>`,
+  ];
+  return html`<section class="closing">${parts}</section>`;
+}
+
 /** Lays out the result of buildInvoiceDocument as the page that the phone prints to PDF. */
 export function renderInvoiceHtml(invoiceDocument) {
-  const {title, number, studentField, dateFields, payNow, paymentNote, footer} = invoiceDocument;
+  const {title, number, studentField, dateFields} = invoiceDocument;
   const sections = [
     renderHeader(invoiceDocument),
     html`<section class="row">
@@ -85,9 +87,7 @@ export function renderInvoiceHtml(invoiceDocument) {
       ${dateFields.map(field => renderStackedField(field, 'date-column'))}
     </section>`,
     renderItems(invoiceDocument),
-    renderTotals(invoiceDocument),
-    payNow ? renderPayNow(payNow) : html`<section class="panel body">${paymentNote}</section>`,
-    html`<footer class="footer">${footer}</footer>`,
+    renderClosing(invoiceDocument),
   ];
   return html`<!doctype html>
     <html lang="en">

@@ -1,7 +1,9 @@
 // The measurements that both invoice PDFs share, in points. `tone` names a palette color.
 
+export const PAGE_SIZE = {width: 595, height: 842}; // A4
 export const PAGE_MARGIN = 44;
 export const SECTION_GAP = 22;
+export const TEXT_GAP = 4;
 export const LINE_HEIGHT_RATIO = 1.45;
 export const RULE_WIDTH = 0.75;
 export const ACCENT_RULE_WIDTH = 2.25;
@@ -16,7 +18,8 @@ export const COLUMN_WIDTHS = {
   quantity: 48,
   unitPrice: 92,
   amount: 92,
-  totals: 250,
+  totalLabel: 150,
+  totalAmount: 104,
   payNowLabel: 92,
 };
 

@@ -9,6 +9,7 @@ import {
   QR_SIZE,
   RULE_WIDTH,
   SECTION_GAP,
+  TEXT_GAP,
   TEXT_STYLES,
 } from './invoiceLayout.js';
 import {LIGHT_PALETTE as COLORS} from './palette.js';
@@ -51,8 +52,11 @@ export const INVOICE_STYLE_SHEET = `
   section, tr { page-break-inside: avoid; }
   .row { display: flex; }
   .fill { flex: 1; }
-  header { padding-bottom: ${PANEL_PADDING}pt; border-bottom: ${ACCENT_RULE_WIDTH}pt solid ${COLORS.primary}; }
-  .issuer { margin: ${CELL_PADDING}pt 0 3pt; }
+  header {
+    padding-bottom: ${PANEL_PADDING}pt;
+    border-bottom: ${ACCENT_RULE_WIDTH}pt solid ${COLORS.primary};
+  }
+  .issuer { margin: ${CELL_PADDING}pt 0 ${TEXT_GAP}pt; }
   .title-column { width: ${COLUMN_WIDTHS.title}pt; text-align: right; }
   .date-column { width: ${COLUMN_WIDTHS.date}pt; text-align: right; }
   table { width: 100%; border-spacing: 0; table-layout: fixed; }
@@ -61,14 +65,20 @@ export const INVOICE_STYLE_SHEET = `
   .quantity { width: ${COLUMN_WIDTHS.quantity}pt; }
   .unit-price { width: ${COLUMN_WIDTHS.unitPrice}pt; }
   .amount { width: ${COLUMN_WIDTHS.amount}pt; }
-  .totals { width: ${COLUMN_WIDTHS.totals}pt; margin: ${CELL_PADDING}pt 0 0 auto; }
-  .totals .row { padding-top: 5pt; }
-  .totals .fill { padding-right: ${PANEL_PADDING}pt; }
-  .panel { padding: ${PANEL_PADDING}pt; border: ${RULE}; border-radius: ${PANEL_RADIUS}pt; }
+  .closing { margin-top: ${CELL_PADDING}pt; }
+  .total { justify-content: flex-end; padding-top: ${TEXT_GAP}pt; }
+  .total-label { width: ${COLUMN_WIDTHS.totalLabel}pt; }
+  .total-amount { width: ${COLUMN_WIDTHS.totalAmount}pt; text-align: right; }
+  .panel {
+    margin: ${SECTION_GAP}pt 0 ${CELL_PADDING}pt;
+    padding: ${PANEL_PADDING}pt;
+    border: ${RULE};
+    border-radius: ${PANEL_RADIUS}pt;
+  }
   .pay-now { align-items: center; padding: ${CELL_PADDING}pt; }
   .pay-now svg { width: ${QR_SIZE}pt; height: ${QR_SIZE}pt; }
   .pay-now > .fill { padding: 0 ${PANEL_PADDING}pt; }
   .pay-now .instructions { margin-bottom: ${CELL_PADDING}pt; }
-  .pay-now .row { align-items: baseline; padding-top: 3pt; }
+  .pay-now .row { align-items: baseline; padding-top: ${TEXT_GAP}pt; }
   .pay-now-label { width: ${COLUMN_WIDTHS.payNowLabel}pt; }
 `;
