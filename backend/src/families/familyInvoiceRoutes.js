@@ -1,1 +1,26 @@
-export async function registerFamilyInvoiceRoutes() {}
+import {instantSchema} from '@otterlane/domain/schemas/common';
+import {INVOICE_STATUSES} from '@otterlane/domain/schemas/invoices';
+import {z} from 'zod';
+
+import {requireUser} from '../http/accessRules.js';
+import {buildPage, createPageQuerySchema, createPageSchema} from '../http/pagination.js';
+import {invoiceResponseSchema} from '../invoices/invoiceResponses.js';
+import {listFamilyInvoices} from './familyInvoicesSql.js';
+
+const invoiceListQuerySchema = createPageQuerySchema([instantSchema, z.int()]).extend({
+  status: z.enum(INVOICE_STATUSES).exclude(['DRAFT']).optional(),
+});
+
+export async function registerFamilyInvoiceRoutes(app) {
+  app.get('/family/invoices', {
+    config: {access: requireUser},
+    schema: {
+      querystring: invoiceListQuerySchema,
+      response: {200: createPageSchema(invoiceResponseSchema)},
+    },
+    async handler({context, query}) {
+      const invoices = await listFamilyInvoices(app.databasePool, context, query);
+      return buildPage(invoices, query.limit, row => [row.sortInstant, row.sequenceNumber]);
+    },
+  });
+}

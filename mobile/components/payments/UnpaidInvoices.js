@@ -1,3 +1,54 @@
+import {formatDate} from '@otterlane/domain/dateFormats';
+import {formatMoney} from '@otterlane/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {getFamilyInvoicesQuery} from '../../src/api/familyInvoices';
+import {usePagedQuery} from '../../src/hooks/useApiQuery';
+import {Callout} from '../Callout';
+import {DetailItem} from '../DetailGroup';
+import {PreviewGroup} from '../PreviewGroup';
+
+function UnpaidInvoiceItem({invoice}) {
+  const {id, studentName, totalCents, dueDate, isOverdue} = invoice;
+  const {t} = useTranslation('payments');
+  const navigation = useNavigation();
+  return (
+    <DetailItem
+      icon={isOverdue ? 'receipt-text-clock-outline' : 'receipt-text-outline'}
+      tone={isOverdue ? 'error' : 'primary'}
+      title={t('unpaid.item', {total: formatMoney(totalCents), studentName})}
+      detail={t(isOverdue ? 'unpaid.overdueSince' : 'dueOn', {date: formatDate(dueDate)})}
+      onPress={() => navigation.navigate('Invoice', {invoiceId: id})}
+    />
+  );
+}
+
+/** The invoices that a parent still has to pay. Renders nothing when there are none. */
 export function UnpaidInvoices() {
-  return null;
+  const {t} = useTranslation('payments');
+  const navigation = useNavigation();
+  const invoicesQuery = usePagedQuery(getFamilyInvoicesQuery('SENT'));
+  if (invoicesQuery.isLoadingError) {
+    return (
+      <Callout
+        icon="alert-circle-outline"
+        tone="warning"
+        title={t('unpaid.loadFailed')}
+        message={t('unpaid.retry')}
+        onPress={invoicesQuery.refetch}
+      />
+    );
+  }
+  if (!invoicesQuery.data?.length) {
+    return null;
+  }
+  return (
+    <PreviewGroup
+      title={t('unpaid.title')}
+      query={invoicesQuery}
+      renderItem={invoice => <UnpaidInvoiceItem invoice={invoice} />}
+      onSeeAll={() => navigation.navigate('Invoices', {filter: 'SENT'})}
+    />
+  );
 }
