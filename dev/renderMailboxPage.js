@@ -36,7 +36,7 @@ export function renderMailboxPage(emails) {
       }
       iframe {
         width: 100%;
-        height: 400px;
+        height: 560px;
         border: 0;
       }
     </style>

@@ -78,7 +78,7 @@ function describePayNow({issuer, totalCents, number}, {payload, expiresOn}) {
       {label: PROXY_LABELS[issuer.payNowType], value: formatPayNowProxy(issuer.payNowProxy)},
       {label: 'Amount', value: formatMoney(totalCents)},
       {label: 'Reference', value: number},
-      {label: 'Code valid until', value: formatDate(expiresOn)},
+      {label: 'QR valid until', value: formatDate(expiresOn)},
     ],
   };
 }
@@ -106,6 +106,11 @@ function explainMissingCode(invoice) {
   }
 }
 
+function describeFooter({replacesNumber}) {
+  const replacementNote = replacesNumber ? `This invoice replaces ${replacesNumber}. ` : '';
+  return `${replacementNote}Amounts are in Singapore dollars. Made with Otterlane.`;
+}
+
 /**
  * Returns the invoice as display text. A field is `{label, value}`. Exactly one of `payNow` and
  * `paymentNote` is set. `today` is the date in the issuer's timezone.
@@ -129,6 +134,6 @@ export function buildInvoiceDocument(invoice, today) {
     gstField: describeGst(invoice),
     payNow: payNowCode && describePayNow(invoice, payNowCode),
     paymentNote: payNowCode ? null : explainMissingCode(invoice),
-    footer: 'Amounts are in Singapore dollars. Made with Otterlane.',
+    footer: describeFooter(invoice),
   };
 }

@@ -1,11 +1,30 @@
-import {renderBrandedLayout, renderLinkButton, renderParagraphs} from './brandedLayout.js';
+import {
+  renderBrandedLayout,
+  renderFieldTable,
+  renderLinkButton,
+  renderParagraphs,
+} from './brandedLayout.js';
 
-/** Each line of `body` is a paragraph. `link` is an optional `{label, url}`. */
-export function renderEmail({title, body, link, footer}) {
-  const content = [renderParagraphs(body), link && renderLinkButton(link)];
+function formatFieldTable({title, fields}) {
+  return [title, ...fields.map(({label, value}) => `${label}: ${value}`)].join('\n');
+}
+
+/**
+ * Each line of `body` is a paragraph. These optional parts follow it: `tables` of
+ * `{title, fields: [{label, value}]}`, a closing `note`, and a `link` of `{label, url}`.
+ */
+export function renderEmail({brandName, title, body, tables = [], note, link, footer}) {
+  const content = [
+    renderParagraphs(body),
+    tables.map(renderFieldTable),
+    note && renderParagraphs(note),
+    link && renderLinkButton(link),
+  ];
+  const linkText = link && `${link.label}: ${link.url}`;
+  const textParts = [title, body, ...tables.map(formatFieldTable), note, linkText, footer];
   return {
     subject: title,
-    text: [title, body, link && `${link.label}: ${link.url}`, footer].filter(Boolean).join('\n\n'),
-    html: renderBrandedLayout({title, content, footer}),
+    text: textParts.filter(Boolean).join('\n\n'),
+    html: renderBrandedLayout({brandName, title, previewText: body, content, footer}),
   };
 }

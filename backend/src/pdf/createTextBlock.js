@@ -6,7 +6,7 @@ import {splitIntoClusters, splitIntoFontRuns} from './fontRuns.js';
 // A line can break after a space, and on either side of a Chinese character.
 const WORD_PATTERN = /\p{Script=Han} ?|[^ \p{Script=Han}]+ ?/gu;
 const BASELINE_RATIO = 1.13;
-const SYNTHETIC_BOLD_STROKE_RATIO = 0.03;
+const SYNTHETIC_BOLD_STROKE_RATIO = 0.025;
 
 function measureRun(pdf, {font, text}, style) {
   return pdf.font(font).fontSize(style.size).widthOfString(text);
