@@ -18,6 +18,63 @@ const DEVICE_MODULES = [
   'react-native-share',
 ];
 
+// The globals of React Native 0.86 that are not part of JavaScript itself.
+const PHONE_GLOBALS = [
+  '__DEV__',
+  'AbortController',
+  'atob',
+  'btoa',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'fetch',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'setInterval',
+  'setTimeout',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+];
+
+// Node or Chromium has each of these, so no test fails on them, but they throw on a phone.
+const HERMES_MISSING_GLOBALS = ['Atomics', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer'];
+const HERMES_MISSING_METHODS = ['getOrInsert', 'throwIfAborted', 'toBase64', 'toSorted'];
+const HERMES_MISSING_STATICS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+  URL: ['canParse', 'parse'],
+};
+
+function restrictToHermes() {
+  const message = 'Hermes in React Native 0.86 does not implement it.';
+  const missingGlobals = HERMES_MISSING_GLOBALS.map(name => ({name, message}));
+  const missingMethods = HERMES_MISSING_METHODS.map(property => ({property, message}));
+  const missingStatics = Object.entries(HERMES_MISSING_STATICS).flatMap(([object, properties]) =>
+    properties.map(property => ({object, property, message})),
+  );
+  return {
+    'no-restricted-globals': ['error', ...missingGlobals],
+    'no-restricted-properties': ['error', ...missingMethods, ...missingStatics],
+  };
+}
+
 function restrictImports(directories, modules = []) {
   const patterns = directories.map(directory => ({
     regex: `^((\\.\\./)+|@otterlane/)${directory}/`,
@@ -42,12 +99,18 @@ export default [
   },
   {ignores: ['domain/src/**', 'mobile/**'], languageOptions: {globals: globals.node}},
   {files: ['dev/preview/**', 'e2e/**'], languageOptions: {globals: globals.browser}},
+  {
+    files: ['domain/src/**', 'mobile/**/*.js'],
+    ignores: ['mobile/*.config.js', 'mobile/test/**'],
+    languageOptions: {globals: Object.fromEntries(PHONE_GLOBALS.map(name => [name, 'readonly']))},
+    rules: restrictToHermes(),
+  },
+  {files: ['mobile/src/services/apiUrl.js'], languageOptions: {globals: {process: 'readonly'}}},
   {files: ['domain/src/**'], rules: restrictImports(['backend', 'mobile', 'dev'])},
   {files: ['backend/src/**'], rules: restrictImports(['mobile', 'dev'])},
   {
     files: ['mobile/**/*.js', 'dev/preview/**/*.js'],
     plugins: {'react-hooks': reactHooks},
-    languageOptions: {globals: {...globals['shared-node-browser'], __DEV__: 'readonly'}},
     rules: {'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error'},
   },
   {
