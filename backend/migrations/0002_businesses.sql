@@ -19,18 +19,21 @@ CREATE INDEX ON businesses (owner_user_id);
 CREATE TABLE memberships (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
-  -- NULL until the invitation is accepted.
+  -- NULL until the invitation is accepted, and again once the coach has left.
   user_id uuid REFERENCES users,
+  -- The coach who left. It gives no access, and only names them on the sessions that they taught.
+  former_user_id uuid REFERENCES users,
   email text NOT NULL,
   role text NOT NULL CHECK (role IN ('OWNER', 'COACH')),
   permissions jsonb NOT NULL,
   status text NOT NULL CHECK (status IN ('INVITED', 'ACTIVE', 'DEACTIVATED')),
   color_index integer NOT NULL DEFAULT 0,
+  invitation_resent_at timestamptz,
   created_at timestamptz NOT NULL,
   UNIQUE (user_id, business_id),
-  UNIQUE (business_id, email),
-  UNIQUE (id, business_id)
+  UNIQUE (business_id, id)
 );
+CREATE UNIQUE INDEX ON memberships (business_id, email) WHERE former_user_id IS NULL;
 CREATE UNIQUE INDEX memberships_owner_key ON memberships (business_id) WHERE role = 'OWNER';
 CREATE INDEX ON memberships (email) WHERE status = 'INVITED';
 
@@ -38,4 +41,4 @@ CREATE INDEX ON memberships (email) WHERE status = 'INVITED';
 CREATE VIEW coaches AS
 SELECT memberships.*, COALESCE(NULLIF(users.name, ''), memberships.email) AS name
 FROM memberships
-LEFT JOIN users ON users.id = memberships.user_id;
+LEFT JOIN users ON users.id = COALESCE(memberships.user_id, memberships.former_user_id);

@@ -1,4 +1,6 @@
 import {groupByKey, listUniqueValues} from '@otterlane/domain/collections';
+import {getLocalDate} from '@otterlane/domain/dates';
+import {hasPermission} from '@otterlane/domain/permissions';
 import {formatList} from '@otterlane/domain/textFormats';
 
 import {listParentRecipients} from '../notifications/recipientsSql.js';
@@ -34,18 +36,29 @@ function createParentDigest(recipient, changesByStudent) {
   };
 }
 
-function createCoachDigest(coach, allChanges, allStudents) {
-  const changes = allChanges.filter(({before, after}) =>
-    [before.coachMembershipId, after.coachMembershipId].includes(coach.id),
+// Without manageSchedule, a coach can open only a session that is still theirs.
+function createCoachSubject(coach, changes, timezone) {
+  const sessions = changes.map(change => change.after);
+  const visibleSession = sessions.find(
+    session => session.coachMembershipId === coach.id || hasPermission(coach, 'manageSchedule'),
   );
+  return visibleSession
+    ? {sessionId: visibleSession.id}
+    : {date: getLocalDate(sessions[0].startsAt, timezone)};
+}
+
+function isCoachAffected(coach, {before, after}) {
+  return [before.coachMembershipId, after.coachMembershipId].includes(coach.id);
+}
+
+function createCoachDigest(coach, allChanges, allStudents, timezone) {
+  const changes = allChanges.filter(change => isCoachAffected(coach, change));
   const studentIds = new Set(changes.flatMap(change => change.after.studentIds));
-  // A coach can open only a session that is still theirs.
-  const ownChange = changes.find(change => change.after.coachMembershipId === coach.id);
   return {
     recipient: {email: coach.email, userId: coach.userId, audience: 'STAFF'},
     students: allStudents.filter(student => studentIds.has(student.id)),
     changes,
-    subject: {sessionId: ownChange?.after.id},
+    subject: createCoachSubject(coach, changes, timezone),
   };
 }
 
@@ -65,8 +78,8 @@ export async function notifySessionChanges(transaction, context, type, changes) 
   const parentDigests = parents.map(parent => createParentDigest(parent, changesByStudent));
   const coachDigests = coaches
     .filter(coach => coach.status === 'ACTIVE' && coach.id !== membership?.id)
-    .map(coach => createCoachDigest(coach, changes, students))
-    .filter(digest => digest.changes.length > 0);
+    .filter(coach => changes.some(change => isCoachAffected(coach, change)))
+    .map(coach => createCoachDigest(coach, changes, students, business.timezone));
 
   const notices = [...parentDigests, ...coachDigests].map(digest => ({
     recipient: digest.recipient,

@@ -1,12 +1,28 @@
+import {listCoaches} from '../team/coachesSql.js';
+import {assignRegularCoach} from './coachAssignment.js';
 import {notifySessionChanges} from './notifySessionChanges.js';
 import {updateSessionRecords} from './sessionRecordsSql.js';
+
+// Deactivation leaves a coach's past sessions with them. One that is later restored or moved needs
+// a coach who can teach it, and gets the Owner.
+async function replaceDeactivatedCoaches(database, {business}, changes) {
+  const coaches = await listCoaches(database, business.id);
+  const owner = coaches.find(coach => coach.role === 'OWNER');
+  const deactivatedIds = coaches.filter(({status}) => status === 'DEACTIVATED').map(({id}) => id);
+  return changes.map(change =>
+    !change.after.cancelledAt && deactivatedIds.includes(change.after.coachMembershipId)
+      ? {...change, after: assignRegularCoach(change.after, owner.id)}
+      : change,
+  );
+}
 
 /**
  * Stores `changes`, which are `{before, after}` pairs of locked session records, and sends each
  * affected parent and coach one notice of `noticeType`.
  */
 export async function saveSessionChanges(transaction, context, noticeType, changes) {
-  const sessions = changes.map(change => change.after);
+  const finalChanges = await replaceDeactivatedCoaches(transaction, context, changes);
+  const sessions = finalChanges.map(change => change.after);
   await updateSessionRecords(transaction, context, sessions);
-  await notifySessionChanges(transaction, context, noticeType, changes);
+  await notifySessionChanges(transaction, context, noticeType, finalChanges);
 }

@@ -19,6 +19,7 @@ import {previewReschedule, rescheduleSession} from './rescheduleSession.js';
 import {restoreSession} from './restoreSession.js';
 import {
   previewResponseSchema,
+  reschedulePreviewResponseSchema,
   seriesPreviewResponseSchema,
   seriesWithConflictsSchema,
   sessionResponseSchema,
@@ -67,7 +68,7 @@ export async function registerSchedulingRoutes(app) {
 
   app.post('/sessions/:sessionId/reschedule/preview', {
     config: {access: requireSessionPermission('manageSchedule')},
-    schema: {body: rescheduleSessionSchema, response: {200: previewResponseSchema}},
+    schema: {body: rescheduleSessionSchema, response: {200: reschedulePreviewResponseSchema}},
     handler: ({context, params, body}) =>
       previewReschedule(app.databasePool, context, params.sessionId, body),
   });

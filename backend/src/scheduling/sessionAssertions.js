@@ -19,3 +19,11 @@ export function assertDiscardConfirmed(session, discardMarks) {
     throw createConflictError('SESSION_MARKED', message);
   }
 }
+
+/** A completed session keeps the coach who taught it. */
+export function assertSessionAssignable(session) {
+  assertSessionNotCancelled(session);
+  if (session.status === 'COMPLETED') {
+    throw createConflictError('SESSION_COMPLETED', `session ${session.id} is completed`);
+  }
+}

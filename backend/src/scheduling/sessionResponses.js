@@ -23,6 +23,7 @@ export const childSessionSchema = z.object({
   coachMembershipId: z.string(),
   coachName: z.string(),
   regularCoachMembershipId: z.string().nullable(),
+  regularCoachName: z.string().nullable(),
   startsAt: z.string(),
   durationMin: z.int(),
   location: z.string(),
@@ -35,6 +36,8 @@ export const childSessionSchema = z.object({
 
 export const sessionResponseSchema = childSessionSchema.extend({
   coachColorIndex: z.int(),
+  coachChangedAt: z.string().nullable(),
+  coachChangedByName: z.string().nullable(),
   isException: z.boolean(),
   hasConflict: z.boolean(),
   isUncovered: z.boolean(),
@@ -76,6 +79,10 @@ export const previewResponseSchema = z.object({
   conflicts: conflictListSchema,
 });
 
+export const reschedulePreviewResponseSchema = previewResponseSchema.extend({
+  sessions: z.array(z.object({id: z.string(), startsAt: z.string()})),
+});
+
 export const seriesPreviewResponseSchema = previewResponseSchema.extend({
   skippedDates: z.array(z.object({date: z.string(), closureName: z.string().nullable()})),
   isFinished: z.boolean(),
@@ -85,6 +92,7 @@ export const dayCountSchema = z.object({
   date: z.string(),
   sessionCount: z.int(),
   completedCount: z.int(),
+  uncoveredCount: z.int(),
   coachColorIndexes: z.array(z.int()),
 });
 

@@ -3,7 +3,7 @@ import {assertSessionVersion} from './sessionAssertions.js';
 import {lockSchedule, lockSessions} from './sessionLocksSql.js';
 import {listFollowingSessionIds, listSessionRecords} from './sessionRecordsSql.js';
 
-async function listScopeSessionIds(database, {now}, sessionId, scope) {
+export async function listScopeSessionIds(database, {now}, sessionId, scope) {
   return scope === 'THIS_AND_FOLLOWING'
     ? [sessionId, ...(await listFollowingSessionIds(database, sessionId, now))]
     : [sessionId];
@@ -34,6 +34,12 @@ export async function lockSessionScope(transaction, context, sessionId, input) {
   const sessionIds = await listScopeSessionIds(transaction, context, sessionId, input.scope);
   await lockSessions(transaction, sessionIds);
   return loadSessionScope(transaction, sessionIds, input);
+}
+
+/** The caller holds the schedule lock. */
+export async function lockSessionRecords(transaction, sessionIds) {
+  await lockSessions(transaction, sessionIds);
+  return listSessionRecords(transaction, sessionIds);
 }
 
 export function isUnmarkedAndActive(session) {

@@ -1,4 +1,4 @@
-import {getInstantRange} from '@otterlane/domain/dates';
+import {addMinutes, getInstantRange} from '@otterlane/domain/dates';
 import {hasPermission} from '@otterlane/domain/permissions';
 import {MAX_DURATION_MINUTES} from '@otterlane/domain/limits';
 
@@ -20,6 +20,34 @@ export function matchCoachTimeOff(slotAlias, timezone) {
     WHERE membership_id = ${raw(slotAlias)}.coach_membership_id
       AND (${raw(slotAlias)}.starts_at AT TIME ZONE ${timezone})::date
         BETWEEN start_date AND end_date
+  )`;
+}
+
+/** A condition that the coach of the session `s` has another session at the same time. */
+export const HAS_COACH_CONFLICT = sql`s.cancelled_at IS NULL AND EXISTS (
+  SELECT FROM sessions other
+  WHERE other.coach_membership_id = s.coach_membership_id AND other.id <> s.id
+    AND ${matchOverlappingSession('s')}
+)`;
+
+/** A condition that the session `s` has not ended. */
+export function matchUnendedSession(now) {
+  // The lower bound on starts_at lets the index limit the scan.
+  return sql`s.ends_at > ${now} AND s.starts_at > ${addMinutes(now, -MAX_DURATION_MINUTES)}`;
+}
+
+/** A condition that the session `s` is still to be taught. */
+export function matchUpcomingSession(now) {
+  return sql`s.status IN ('SCHEDULED', 'RESCHEDULED') AND ${matchUnendedSession(now)}`;
+}
+
+/** A condition that the session `s` is upcoming, and its coach is on time off or deactivated. */
+export function matchUncoveredSession({business, now}) {
+  return sql`${matchUpcomingSession(now)} AND (
+    ${matchCoachTimeOff('s', business.timezone)}
+    OR s.coach_membership_id IN (
+      SELECT id FROM memberships WHERE business_id = ${business.id} AND status = 'DEACTIVATED'
+    )
   )`;
 }
 
@@ -48,15 +76,12 @@ export function selectSessionViews(context) {
   return sql`
     SELECT s.id, s.business_id, s.series_id, s.coach_membership_id, s.regular_coach_membership_id,
       s.starts_at, s.duration_min, s.location, s.status, s.original_starts_at, s.cancel_reason,
-      s.is_exception, s.version, s.changed_at,
+      s.is_exception, s.version, s.changed_at, s.coach_changed_at,
       coach.name AS coach_name, coach.color_index AS coach_color_index, roster.*,
-      s.cancelled_at IS NULL AND EXISTS (
-        SELECT FROM sessions other
-        WHERE other.coach_membership_id = s.coach_membership_id AND other.id <> s.id
-          AND ${matchOverlappingSession('s')}
-      ) AS has_conflict,
-      s.status IN ('SCHEDULED', 'RESCHEDULED')
-        AND ${matchCoachTimeOff('s', context.business.timezone)} AS is_uncovered
+      (SELECT name FROM coaches WHERE id = s.regular_coach_membership_id) AS regular_coach_name,
+      (SELECT name FROM coaches WHERE id = s.coach_changed_by_membership_id)
+        AS coach_changed_by_name,
+      ${HAS_COACH_CONFLICT} AS has_conflict, ${matchUncoveredSession(context)} AS is_uncovered
     FROM sessions s
     JOIN coaches coach ON coach.id = s.coach_membership_id
     CROSS JOIN LATERAL (${selectRoster(context)}) roster`;
@@ -70,7 +95,8 @@ export function matchVisibleSessions({business, membership}, coachMembershipId) 
     ${coachMembershipId ? sql`AND s.coach_membership_id = ${coachMembershipId}` : empty}`;
 }
 
-function matchDateRange({business}, {from, to}) {
+/** A condition that the session `s` starts on a date from `from` to `to`, both inclusive. */
+export function matchDateRange({business}, {from, to}) {
   const {startsAt, endsAt} = getInstantRange(from, to, business.timezone);
   return sql`s.starts_at >= ${startsAt} AND s.starts_at < ${endsAt}`;
 }
@@ -116,12 +142,14 @@ export function countSessionsByDay(database, context, query) {
   return queryRows(
     database,
     sql`SELECT date, sum(session_count) AS session_count, sum(completed_count) AS completed_count,
+          sum(uncovered_count) AS uncovered_count,
           (array_agg(coach.color_index ORDER BY session_count DESC, coach.color_index))[1:3]
             AS coach_color_indexes
         FROM (
           SELECT (s.starts_at AT TIME ZONE ${context.business.timezone})::date AS date,
             s.coach_membership_id, count(*) AS session_count,
-            count(*) FILTER (WHERE s.is_completed) AS completed_count
+            count(*) FILTER (WHERE s.is_completed) AS completed_count,
+            count(*) FILTER (WHERE ${matchUncoveredSession(context)}) AS uncovered_count
           FROM sessions s
           WHERE ${matchVisibleSessions(context, query.coachMembershipId)}
             AND ${matchDateRange(context, query)} AND s.cancelled_at IS NULL

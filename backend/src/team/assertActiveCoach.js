@@ -12,3 +12,16 @@ export async function assertActiveCoach(database, {business}, membershipId, fiel
     throw createFieldError('COACH_NOT_ACTIVE', field, message);
   }
 }
+
+/** Checks that `replacementId`, from the request body's `field`, can take another's sessions. */
+export async function assertReplacementCoach(
+  database,
+  context,
+  {membershipId, replacementId},
+  field,
+) {
+  if (replacementId === membershipId) {
+    throw createFieldError('SAME_COACH', field, `expected a membership other than ${membershipId}`);
+  }
+  await assertActiveCoach(database, context, replacementId, field);
+}

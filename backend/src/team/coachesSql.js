@@ -1,9 +1,21 @@
 import {queryRow, queryRows, sql} from '../database/query.js';
+import {
+  HAS_COACH_CONFLICT,
+  matchDateRange,
+  matchUncoveredSession,
+} from '../scheduling/sessionViewsSql.js';
 
 export function findCoach(database, businessId, membershipId) {
   return queryRow(
     database,
     sql`SELECT * FROM coaches WHERE business_id = ${businessId} AND id = ${membershipId}`,
+  );
+}
+
+export function findOwner(database, businessId) {
+  return queryRow(
+    database,
+    sql`SELECT * FROM coaches WHERE business_id = ${businessId} AND role = 'OWNER'`,
   );
 }
 
@@ -14,15 +26,28 @@ export function listCoaches(database, businessId) {
   );
 }
 
-/** Returns undefined when the business already has a membership with this email. */
-export function insertInvitedMembership(transaction, {business, now}, {email, permissions}) {
-  return queryRow(
-    transaction,
-    sql`INSERT INTO memberships
-          (business_id, email, role, permissions, status, color_index, created_at)
-        VALUES (${business.id}, ${email}, 'COACH', ${permissions}, 'INVITED',
-          (SELECT max(color_index) + 1 FROM memberships WHERE business_id = ${business.id}), ${now})
-        ON CONFLICT (business_id, email) DO NOTHING
-        RETURNING *`,
+/** Lists each active coach, and any other with a session in the range, with their session counts. */
+export function listCoachWorkloads(database, context, {from, to}) {
+  const businessId = context.business.id;
+  return queryRows(
+    database,
+    sql`SELECT coach.id, coach.name, coach.status, coach.color_index, workload.*,
+          EXISTS (
+            SELECT FROM time_off
+            WHERE membership_id = coach.id AND start_date <= ${to} AND end_date >= ${from}
+          ) AS has_time_off
+        FROM coaches coach
+        CROSS JOIN LATERAL (
+          SELECT count(*) AS session_count,
+            count(*) FILTER (WHERE ${HAS_COACH_CONFLICT}) AS conflict_count,
+            count(*) FILTER (WHERE ${matchUncoveredSession(context)}) AS uncovered_count,
+            COALESCE(array_agg(DISTINCT s.location), '{}') AS locations
+          FROM sessions s
+          WHERE s.coach_membership_id = coach.id AND s.cancelled_at IS NULL
+            AND ${matchDateRange(context, {from, to})}
+        ) workload
+        WHERE coach.business_id = ${businessId}
+          AND (coach.status = 'ACTIVE' OR workload.session_count > 0)
+        ORDER BY lower(coach.name), coach.id`,
   );
 }

@@ -2,8 +2,8 @@ import {readdir} from 'node:fs/promises';
 
 import {OWNER_PERMISSIONS} from '@otterlane/domain/permissions';
 
-import {updateRecord} from '../../src/database/updateRecord.js';
 import {createCoach, createFamily, createSchool, createSession} from '../support/fixtures.js';
+import {deactivateCoach} from '../support/teamFixtures.js';
 import {PERMISSION_ROLES} from './roles.js';
 
 // Each file in rows/ exports ALLOWED_ROLES, and createPathParameters if its routes need more ids.
@@ -26,9 +26,7 @@ async function createClients(school, parent) {
   for (const role of PERMISSION_ROLES) {
     clients[role] = await createCoach(school, {permissions: {markAttendance: false, [role]: true}});
   }
-  await updateRecord(school.server.databasePool, 'memberships', clients.deactivated.membership.id, {
-    status: 'DEACTIVATED',
-  });
+  await deactivateCoach(school, clients.deactivated);
   return clients;
 }
 

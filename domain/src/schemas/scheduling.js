@@ -22,7 +22,7 @@ import {
 export const versionSchema = z.int().min(0);
 export const scopeSchema = z.enum(['THIS_ONLY', 'THIS_AND_FOLLOWING']);
 export const cancelReasonSchema = createTextSchema(300).min(1);
-const durationSchema = z.int().min(MIN_DURATION_MINUTES).max(MAX_DURATION_MINUTES);
+export const durationSchema = z.int().min(MIN_DURATION_MINUTES).max(MAX_DURATION_MINUTES);
 
 const lessonFieldsSchema = z.object({
   studentIds: z.array(idSchema).min(1).max(MAX_STUDENTS_PER_SESSION).transform(listUniqueValues),
