@@ -26,6 +26,7 @@ const COACH_PERMISSION_RULES = {
     granted.editStudents ||
     granted.manageSchedule ||
     granted.manageInvoices,
+  exportRecords: granted => granted.viewStudents || granted.editStudents || granted.manageInvoices,
   manageInvoices: granted => granted.manageInvoices,
   viewReports: granted => granted.viewReports,
 };

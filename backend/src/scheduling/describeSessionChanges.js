@@ -12,7 +12,7 @@ const HEADLINES = {
   STUDENT_REMOVED: count => (count === 1 ? 'Lesson removed' : `${count} lessons removed`),
 };
 
-function describeChange({before, after}, {business, coachNames}) {
+function describeChange({before, after, note}, {business, coachNames}) {
   const formatStart = session => formatInstant(session.startsAt, business.timezone);
   const getCoachName = session => coachNames.get(session.coachMembershipId);
   const parts = [
@@ -21,6 +21,7 @@ function describeChange({before, after}, {business, coachNames}) {
     after.startsAt !== before.startsAt && `(was ${formatStart(before)})`,
     after.coachMembershipId !== before.coachMembershipId &&
       `with ${getCoachName(after)} instead of ${getCoachName(before)}`,
+    note,
   ];
   return parts.filter(Boolean).join(' ');
 }

@@ -1,3 +1,4 @@
+import {clearMovedAbsences} from '../families/clearMovedAbsences.js';
 import {listCoaches} from '../team/coachesSql.js';
 import {assignRegularCoach} from './coachAssignment.js';
 import {notifySessionChanges} from './notifySessionChanges.js';
@@ -18,11 +19,13 @@ async function replaceDeactivatedCoaches(database, {business}, changes) {
 
 /**
  * Stores `changes`, which are `{before, after}` pairs of locked session records, and sends each
- * affected parent and coach one notice of `noticeType`.
+ * affected parent and coach one notice of `noticeType`. A change's optional `note` ends its line
+ * in the notice.
  */
 export async function saveSessionChanges(transaction, context, noticeType, changes) {
   const finalChanges = await replaceDeactivatedCoaches(transaction, context, changes);
   const sessions = finalChanges.map(change => change.after);
   await updateSessionRecords(transaction, context, sessions);
+  await clearMovedAbsences(transaction, context, finalChanges);
   await notifySessionChanges(transaction, context, noticeType, finalChanges);
 }
