@@ -2,6 +2,9 @@ import {autoMarkSessions} from '../attendance/autoMarkSessions.js';
 import {sendSignInCode} from '../auth/sendSignInCode.js';
 import {sendNoticeEmail} from '../notifications/sendNoticeEmail.js';
 import {sendNoticePush} from '../notifications/sendNoticePush.js';
+import {syncDeviceToken} from '../push/syncDeviceToken.js';
+import {sendBillingAlerts} from '../reminders/sendBillingAlerts.js';
+import {sendReminders} from '../reminders/sendReminders.js';
 import {extendSeries} from '../scheduling/extendSeries.js';
 import {deleteExpiredRecords} from './deleteExpiredRecords.js';
 
@@ -10,9 +13,12 @@ export const JOB_DEFINITIONS = {
   autoMarkSessions: {run: autoMarkSessions, cron: '*/5 * * * *'},
   deleteExpiredRecords: {run: deleteExpiredRecords, cron: '20 * * * *'},
   extendSeries: {run: extendSeries, cron: '10 */4 * * *'},
+  sendBillingAlerts: {run: sendBillingAlerts, cron: '2,17,32,47 * * * *'},
   sendNoticeEmail: {run: sendNoticeEmail},
   sendNoticePush: {run: sendNoticePush},
+  sendReminders: {run: sendReminders, cron: '* * * * *'},
   sendSignInCode: {run: sendSignInCode},
+  syncDeviceToken: {run: syncDeviceToken},
 };
 
 export function createTaskList(dependencies) {

@@ -6,19 +6,13 @@ import {requireUser} from '../http/accessRules.js';
 import {buildPage, createPageQuerySchema, createPageSchema} from '../http/pagination.js';
 import {runIdempotentTransaction} from '../http/runIdempotentTransaction.js';
 import {countUnreadNotifications, listNotifications, markNotificationsRead} from './inboxSql.js';
+import {noticePayloadSchema} from './noticePayload.js';
 
 const notificationResponseSchema = z.object({
   id: z.string(),
   userId: z.string(),
   type: z.string(),
-  // Also holds the ids of the notice's subject.
-  payload: z.looseObject({
-    title: z.string(),
-    body: z.string(),
-    businessId: z.string(),
-    businessName: z.string(),
-    audience: z.enum(['PARENT', 'STAFF']),
-  }),
+  payload: noticePayloadSchema,
   readAt: z.string().nullable(),
   createdAt: z.string(),
 });
