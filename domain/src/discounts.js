@@ -13,3 +13,18 @@ export function pickDiscount({discountType, discountValue, discountLabel = null}
 export function formatDiscountValue({discountType, discountValue}) {
   return discountType === 'PERCENT' ? `${discountValue}%` : formatMoney(discountValue);
 }
+
+export function isSameDiscount(first, second) {
+  return Object.keys(NO_DISCOUNT).every(field => first[field] === second[field]);
+}
+
+export function hasDiscountEnded({endsOn}, today) {
+  return endsOn !== null && endsOn < today;
+}
+
+/** Returns the discount that a new invoice starts with. `standingDiscount` can be null. */
+export function getDefaultDiscount(standingDiscount, today) {
+  return standingDiscount && !hasDiscountEnded(standingDiscount, today)
+    ? pickDiscount(standingDiscount)
+    : NO_DISCOUNT;
+}

@@ -10,3 +10,11 @@ export function getDefaultDueDate(today) {
 export function getPackageExpiry({validityDays}, saleDate) {
   return validityDays ? addDays(saleDate, validityDays) : null;
 }
+
+/** Returns the invoice `item` and `packageTerms` that sell a saved offer. */
+export function convertOfferToSale({name, priceCents, lessonCount, validityDays}) {
+  return {
+    item: {description: name, qty: 1, unitPriceCents: priceCents},
+    packageTerms: {lessonCount, validityDays},
+  };
+}

@@ -16,6 +16,10 @@ export const businessResponseSchema = z.object({
   createdAt: z.string(),
 });
 
+export const updatedBusinessResponseSchema = businessResponseSchema.extend({
+  reissuableCount: z.int(),
+});
+
 export const setupProgressResponseSchema = z.object({
   firstStudentId: z.string().nullable(),
   hasPackage: z.boolean(),

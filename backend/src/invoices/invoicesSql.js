@@ -2,7 +2,7 @@ import {executeStatement, queryRow, queryRows, sql} from '../database/query.js';
 import {CURRENT_GST_RATE, CURRENT_ISSUER} from './invoiceViewsSql.js';
 
 /**
- * Serializes a business's writes to invoices and saved discounts. One lock for all of them rules
+ * Serialises a business's writes to invoices and saved discounts. One lock for all of them rules
  * out deadlocks between invoices that refer to the same package. Take it before any student lock.
  */
 export function lockBilling(transaction, businessId) {
@@ -74,6 +74,7 @@ export function markInvoicesVoid(transaction, invoiceIds, now) {
     transaction,
     sql`WITH voided AS (
           UPDATE invoices i SET status = 'VOID', voided_at = ${now},
+            paid_at = NULL, received_on = NULL,
             kept_package_id = (SELECT id FROM credit_packages WHERE invoice_id = i.id)
           WHERE id = ANY (${invoiceIds})
           RETURNING *

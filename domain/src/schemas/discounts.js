@@ -17,13 +17,22 @@ const VALUE_RANGES = {
   FIXED: {maximum: MAX_INVOICE_TOTAL_CENTS, code: 'AMOUNT_RANGE'},
 };
 
-/** A refinement for the range of `discountValue`, which depends on `discountType`. */
-export function checkDiscountRange({discountType, discountValue}, refinementContext) {
+function checkDiscountRange({discountType, discountValue}, refinementContext) {
   const {maximum, code} = VALUE_RANGES[discountType];
   if (discountValue < 0 || discountValue > maximum) {
     const message = `expected 0 to ${maximum} for discountType ${discountType}`;
     refinementContext.addIssue({code: 'custom', ...describeRule(code, message, 'discountValue')});
   }
+}
+
+/**
+ * Adds the range of `discountValue`, which depends on `discountType`. The rule also runs while
+ * other fields are invalid, so a half-filled form reports it.
+ */
+export function limitDiscountValue(schema) {
+  return schema.superRefine(checkDiscountRange, {
+    when: ({value}) => discountFieldsSchema.safeParse(value).success,
+  });
 }
 
 const reusableDiscountSchema = discountFieldsSchema.extend({
@@ -33,14 +42,14 @@ const reusableDiscountSchema = discountFieldsSchema.extend({
     .refine(value => value !== 0, describeRule('ZERO_DISCOUNT', 'expected more than 0')),
 });
 
-export const savedDiscountSchema = reusableDiscountSchema
-  .extend({
+export const savedDiscountSchema = limitDiscountValue(
+  reusableDiscountSchema.extend({
     discountLabel: labelSchema.min(1),
     isSiblingDiscount: z.boolean().default(false),
     updateStandingDiscounts: z.boolean().default(false),
-  })
-  .superRefine(checkDiscountRange);
+  }),
+);
 
-export const standingDiscountSchema = reusableDiscountSchema
-  .extend({endsOn: allowBlank(dateSchema)})
-  .superRefine(checkDiscountRange);
+export const standingDiscountSchema = limitDiscountValue(
+  reusableDiscountSchema.extend({endsOn: allowBlank(dateSchema)}),
+);

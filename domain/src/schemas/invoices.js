@@ -9,7 +9,7 @@ import {
 } from '../limits.js';
 import {allowBlank, createTextSchema, dateSchema, describeRule, idSchema} from './common.js';
 import {lessonCountSchema} from './credits.js';
-import {checkDiscountRange, discountFieldsSchema} from './discounts.js';
+import {discountFieldsSchema, limitDiscountValue} from './discounts.js';
 
 export const INVOICE_STATUSES = ['DRAFT', 'SENT', 'PAYMENT_CLAIMED', 'PAID', 'VOID'];
 export const INVOICE_FILTERS = ['DRAFT', 'SENT', 'OVERDUE', 'PAYMENT_CLAIMED', 'PAID', 'VOID'];
@@ -49,12 +49,12 @@ const invoiceFieldsSchema = discountFieldsSchema.extend({
   sendNow: z.boolean().optional(),
 });
 
-export const createInvoiceSchema = invoiceFieldsSchema
-  .extend({
+export const createInvoiceSchema = limitDiscountValue(
+  invoiceFieldsSchema.extend({
     discountType: discountFieldsSchema.shape.discountType.default('NONE'),
     discountValue: discountFieldsSchema.shape.discountValue.default(0),
-  })
-  .superRefine(checkDiscountRange);
+  }),
+);
 
 /** The server merges these changes into the draft and checks it with createInvoiceSchema. */
 export const updateInvoiceSchema = invoiceFieldsSchema.partial();

@@ -1,4 +1,8 @@
-import {createSentInvoice} from '../../support/invoiceFixtures.js';
+import {
+  createOffer,
+  createSavedDiscount,
+  createSentInvoice,
+} from '../../support/invoiceFixtures.js';
 
 const MANAGERS = ['owner', 'manageInvoices'];
 
@@ -18,8 +22,26 @@ export const ALLOWED_ROLES = {
   'POST /invoices/:invoiceId/undo-payment': MANAGERS,
   'POST /invoices/:invoiceId/claim-payment': ['parent'],
   'POST /invoices/:invoiceId/reject-claim': ['owner'],
+  'GET /businesses/:businessId/discounts': MANAGERS,
+  'POST /businesses/:businessId/discounts': MANAGERS,
+  'PUT /discounts/:discountId': MANAGERS,
+  'DELETE /discounts/:discountId': MANAGERS,
+  'GET /businesses/:businessId/standing-discounts': MANAGERS,
+  'PUT /students/:studentId/standing-discount': MANAGERS,
+  'DELETE /students/:studentId/standing-discount': MANAGERS,
+  'GET /students/:studentId/billing': MANAGERS,
+  'GET /businesses/:businessId/package-offers': MANAGERS,
+  'POST /businesses/:businessId/package-offers': MANAGERS,
+  'PUT /package-offers/:offerId': MANAGERS,
+  'DELETE /package-offers/:offerId': MANAGERS,
+  'GET /businesses/:businessId/renewals': MANAGERS,
+  'POST /businesses/:businessId/renewals': MANAGERS,
 };
 
 export async function createPathParameters({school, student}) {
-  return {invoiceId: (await createSentInvoice(school, student)).id};
+  return {
+    invoiceId: (await createSentInvoice(school, student)).id,
+    discountId: (await createSavedDiscount(school)).id,
+    offerId: (await createOffer(school)).id,
+  };
 }

@@ -1,0 +1,42 @@
+import {createFieldError} from '../http/ApiError.js';
+import {lockBilling} from '../invoices/invoicesSql.js';
+import {
+  clearSiblingDiscount,
+  findDiscountByLabel,
+  listSavedDiscounts,
+  upsertSavedDiscount,
+} from './savedDiscountsSql.js';
+import {replaceStandingDiscounts} from './standingDiscountsSql.js';
+
+async function findSavedDiscount(database, context, discountId) {
+  const discounts = await listSavedDiscounts(database, context);
+  return discounts.find(({id}) => id === discountId);
+}
+
+async function assertLabelAvailable(database, businessId, {id, discountLabel}) {
+  const existing = await findDiscountByLabel(database, businessId, discountLabel);
+  if (existing && existing.id !== id) {
+    const message = `is already the label of discount ${existing.id}`;
+    throw createFieldError('DISCOUNT_LABEL_TAKEN', 'discountLabel', message);
+  }
+}
+
+/**
+ * Creates a saved discount, or updates the one with `input.id`. Invoices hold their own copy of a
+ * discount and never change. Standing discounts change only with `input.updateStandingDiscounts`.
+ */
+export async function saveDiscount(transaction, context, input) {
+  const businessId = context.business.id;
+  await lockBilling(transaction, businessId);
+  await assertLabelAvailable(transaction, businessId, input);
+
+  const previous = await findSavedDiscount(transaction, context, input.id);
+  if (previous && input.updateStandingDiscounts) {
+    await replaceStandingDiscounts(transaction, businessId, previous, input);
+  }
+  if (input.isSiblingDiscount) {
+    await clearSiblingDiscount(transaction, businessId);
+  }
+  const {id} = await upsertSavedDiscount(transaction, businessId, input);
+  return findSavedDiscount(transaction, context, id);
+}
