@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ACCOUNT_QUERY, answerInvitation} from '../../src/api/account';
 import {queryClient} from '../../src/api/queryClient';
+import {useInvitationLink} from '../../src/hooks/useInvitationLink';
 import {useSave} from '../../src/hooks/useSave';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {PARENT_WORKSPACE_ID, selectWorkspace} from '../../src/stores/preferencesStore';
@@ -39,6 +40,7 @@ function InvitationCard({invitation}) {
           label={t('invitation.accept')}
           isCompact
           isDisabled={save.isPending}
+          requiresNetwork
           onPress={() => save.submit({isAccepted: true})}
         />
         <Button
@@ -47,6 +49,7 @@ function InvitationCard({invitation}) {
           tone="secondaryText"
           isCompact
           isDisabled={save.isPending}
+          requiresNetwork
           onPress={() => save.submit({isAccepted: false})}
         />
       </ButtonRow>
@@ -56,6 +59,7 @@ function InvitationCard({invitation}) {
 
 export function InvitationCards() {
   const {invitations} = useWorkspace().account;
+  useInvitationLink();
   return invitations.map(invitation => (
     <InvitationCard key={invitation.id} invitation={invitation} />
   ));

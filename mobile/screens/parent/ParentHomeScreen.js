@@ -1,41 +1,52 @@
+import {formatDay} from '@otterlane/domain/dateFormats';
 import {useTranslation} from 'react-i18next';
 
 import {InvitationCards} from '../../components/account/InvitationCards';
-import {EmptyState} from '../../components/EmptyState';
+import {ChangesBanner} from '../../components/family/ChangesBanner';
+import {ChildCard} from '../../components/family/ChildCard';
+import {NoChildState} from '../../components/family/NoChildState';
+import {GreetingCard} from '../../components/GreetingCard';
 import {QueryState} from '../../components/layout/QueryState';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
 import {NotificationPrompt} from '../../components/notifications/NotificationPrompt';
 import {UnpaidInvoices} from '../../components/payments/UnpaidInvoices';
-import {StudentRow} from '../../components/students/StudentRow';
-import {getStudentQuery} from '../../src/api/students';
+import {FAMILY_OVERVIEW_QUERY} from '../../src/api/family';
+import {isAttendingToday} from '../../src/family/bookings';
 import {useApiQuery} from '../../src/hooks/useApiQuery';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 
-function ChildBalance({studentId}) {
-  const studentQuery = useApiQuery(getStudentQuery(studentId));
+function FamilyGreeting({overview}) {
+  const {t} = useTranslation('parent');
+  const {account, today} = useWorkspace();
+  const hasLessonToday = overview?.children.some(child =>
+    child.nextBookings.some(isAttendingToday),
+  );
+  const day = formatDay(today);
   return (
-    <QueryState query={studentQuery}>{student => <StudentRow student={student} />}</QueryState>
+    <GreetingCard
+      name={account.user.name}
+      summary={hasLessonToday ? t('home.lessonDay', {day}) : day}
+    />
   );
 }
 
 export function ParentHomeScreen() {
-  const {t} = useTranslation('parent');
-  const {user, children} = useWorkspace().account;
+  const {invitations} = useWorkspace().account;
+  const overviewQuery = useApiQuery(FAMILY_OVERVIEW_QUERY);
+  const overview = overviewQuery.data;
   return (
     <ScrollScreen>
+      <FamilyGreeting overview={overview} />
       <InvitationCards />
-      <UnpaidInvoices />
-      <NotificationPrompt />
-      {children.map(child => (
-        <ChildBalance key={child.id} studentId={child.id} />
-      ))}
-      {children.length === 0 && (
-        <EmptyState
-          icon="account-child-outline"
-          title={t('noChild.title')}
-          message={t('noChild.message', {email: user.email})}
-        />
+      {overview?.changes.length > 0 && (
+        <ChangesBanner changes={overview.changes} hasChildNames={overview.children.length > 1} />
       )}
+      <UnpaidInvoices />
+      <QueryState query={overviewQuery}>
+        {({children}) => children.map(child => <ChildCard key={child.id} child={child} />)}
+      </QueryState>
+      {overview?.children.length === 0 && invitations.length === 0 && <NoChildState />}
+      {overview?.children.length > 0 && <NotificationPrompt />}
     </ScrollScreen>
   );
 }

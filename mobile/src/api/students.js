@@ -36,3 +36,23 @@ export function addPackage(studentId, input, options) {
 export function correctPackage(packageId, changes, options) {
   return apiClient.patch(`/packages/${packageId}`, changes, options);
 }
+
+export function addParentLink(studentId, input, options) {
+  return apiClient.post(`/students/${studentId}/parent-links`, input, options);
+}
+
+function getParentLinkPath({studentId, id}) {
+  return `/students/${studentId}/parent-links/${id}`;
+}
+
+export function correctParentEmail(parentLink, input, options) {
+  return apiClient.patch(getParentLinkPath(parentLink), input, options);
+}
+
+export function inviteParentLink(parentLink, options) {
+  return apiClient.post(`${getParentLinkPath(parentLink)}/invite`, {}, options);
+}
+
+export function revokeParentLink(parentLink, options) {
+  return apiClient.post(`${getParentLinkPath(parentLink)}/revoke`, {}, options);
+}
