@@ -40,7 +40,6 @@ const childOverviewSchema = childDetailSchema.omit({birthYear: true, packages: t
 
 const scheduleChangeSchema = bookingSchema
   .pick({
-    id: true,
     studentId: true,
     studentName: true,
     timezone: true,

@@ -50,7 +50,7 @@ export function listScheduleChanges(database, {user, now}, since) {
         ), changes AS (
           ${selectSessionChanges(since)} UNION ${selectRosterChanges(user.id, since)}
         ), summaries AS (
-          SELECT DISTINCT ON (student_id, type) type || ':' || student_id AS id, type, student_id,
+          SELECT DISTINCT ON (student_id, type) type, student_id,
             children.name AS student_name, children.timezone, s.starts_at,
             s.ends_at <= ${now} AS has_ended, coach.name AS coach_name,
             count(*) OVER (PARTITION BY student_id, type) AS session_count

@@ -65,7 +65,7 @@ export function BookingDetails({booking}) {
     <>
       <WrappingLine>
         <IconLabel icon="map-marker-outline" text={booking.location} />
-        <IconLabel icon="whistle-outline" text={booking.coachName} />
+        <IconLabel icon="account-outline" text={booking.coachName} />
         <TimezoneLabel timezone={timezone} />
       </WrappingLine>
       {status === 'RESCHEDULED' && (

@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import {canChangeAbsence} from '../../src/family/bookings';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
-import {Column} from '../layout/Flex';
+import {Column, Row} from '../layout/Flex';
 import {BookingDateTile} from './BookingDateTile';
 import {BookingDetails} from './BookingDetails';
 import {openAbsenceSheet} from './openAbsenceSheet';
@@ -15,7 +15,6 @@ export const BookingRow = memo(function BookingRow({booking, hasChildName}) {
   const {t} = useTranslation();
   const {studentName, startsAt, durationMin, timezone, status} = booking;
   const isCancelled = status === 'CANCELLED';
-  const caption = [hasChildName && studentName, t('minuteCount', {count: durationMin})];
   return (
     <Card
       onPress={canChangeAbsence(booking) ? () => openAbsenceSheet(booking) : undefined}
@@ -24,16 +23,25 @@ export const BookingRow = memo(function BookingRow({booking, hasChildName}) {
       <BookingDateTile booking={booking} />
       <Column gap={4} isFilling>
         <Column>
-          <AppText variant="captionStrong" tone="secondaryText" numberOfLines={1}>
-            {caption.filter(Boolean).join(' · ')}
-          </AppText>
-          <AppText
-            variant="rowTitle"
-            tone={isCancelled ? 'secondaryText' : 'text'}
-            isStruck={isCancelled}
-          >
-            {formatInstant(startsAt, timezone)}
-          </AppText>
+          {hasChildName && (
+            <AppText variant="detailStrong" tone="primary" numberOfLines={1}>
+              {studentName}
+            </AppText>
+          )}
+          <Row isWrapping style={styles.timeLine}>
+            <AppText
+              variant="rowTitle"
+              tone={isCancelled ? 'secondaryText' : 'text'}
+              isStruck={isCancelled}
+            >
+              {formatInstant(startsAt, timezone)}
+            </AppText>
+            {!isCancelled && (
+              <AppText variant="caption" tone="secondaryText">
+                {t('minuteCount', {count: durationMin})}
+              </AppText>
+            )}
+          </Row>
         </Column>
         <BookingDetails booking={booking} />
       </Column>
@@ -41,4 +49,7 @@ export const BookingRow = memo(function BookingRow({booking, hasChildName}) {
   );
 });
 
-const styles = StyleSheet.create({row: {flexDirection: 'row', borderRadius: 14}});
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', borderRadius: 14},
+  timeLine: {justifyContent: 'space-between', rowGap: 0},
+});

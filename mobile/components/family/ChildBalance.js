@@ -35,7 +35,7 @@ function ExpiryText({child}) {
 }
 
 /** A child's lessons left or owed, with the next expiry. */
-export function ChildBalance({child}) {
+export function ChildBalance({child, hasMeter = true}) {
   const {t} = useTranslation('parent');
   const {remainingCredits, boughtCredits, owedLessons} = child;
   const {tone} = useBalanceSummary(child);
@@ -55,7 +55,7 @@ export function ChildBalance({child}) {
           </AppText>
         )}
       </Row>
-      {remainingCredits > 0 && (
+      {hasMeter && remainingCredits > 0 && (
         <CreditMeter
           remainingCredits={remainingCredits}
           boughtCredits={boughtCredits}

@@ -1,84 +1,109 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {canChangeAbsence, isUpcoming} from '../../src/family/bookings';
-import {createStylesHook, useAppTheme} from '../../src/theme';
+import {createStylesHook, getTint, useAppTheme} from '../../src/theme';
 import {AppText} from '../AppText';
 import {Avatar} from '../Avatar';
 import {Button} from '../Button';
-import {ButtonRow} from '../ButtonRow';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
-import {Column} from '../layout/Flex';
+import {Column, Row} from '../layout/Flex';
 import {Touchable} from '../Touchable';
 import {Waves} from '../Waves';
 import {ChildBalance} from './ChildBalance';
 import {NextLessonPanel} from './NextLessonPanel';
 import {openAbsenceSheet} from './openAbsenceSheet';
 
+function ChildHeader({child, onPress}) {
+  const styles = useStyles();
+  const {colors} = useAppTheme();
+  return (
+    <Touchable onPress={onPress} style={styles.header}>
+      <Waves color={colors.primary} height={40} />
+      <View style={styles.avatarRing}>
+        <Avatar name={child.name} />
+      </View>
+      <Column isFilling>
+        <AppText variant="title" numberOfLines={2}>
+          {child.name}
+        </AppText>
+        <AppText variant="detail" numberOfLines={2}>
+          {child.businessName}
+        </AppText>
+      </Column>
+      <Icon name="chevron-right" tone="primary" />
+    </Touchable>
+  );
+}
+
 function NextLessonButtons({booking}) {
   const {t} = useTranslation('parent');
+  const styles = useStyles();
   const navigation = useNavigation();
   const {studentId, studentName: name, isAbsenceReported} = booking;
-  const absenceLabel = t(isAbsenceReported ? 'absence.withdraw' : 'absence.report');
+  const actions = [
+    {
+      label: t('tabs.schedule'),
+      icon: 'calendar-month-outline',
+      onPress: () => navigation.navigate('Schedule', {studentId}),
+    },
+    canChangeAbsence(booking) && {
+      label: t(isAbsenceReported ? 'absence.withdraw' : 'absence.report'),
+      icon: isAbsenceReported ? 'undo' : 'calendar-remove-outline',
+      onPress: () => openAbsenceSheet(booking),
+    },
+  ];
   return (
-    <ButtonRow>
-      <Button
-        label={t('tabs.schedule')}
-        aria-label={t('home.childAction', {action: t('tabs.schedule'), name})}
-        variant="tinted"
-        isCompact
-        onPress={() => navigation.navigate('Schedule', {studentId})}
-      />
-      {canChangeAbsence(booking) && (
+    <Row gap={0} isWrapping style={styles.footer}>
+      {actions.filter(Boolean).map(action => (
         <Button
-          label={absenceLabel}
-          aria-label={t('home.childAction', {action: absenceLabel, name})}
-          variant="tinted"
-          tone="secondaryText"
+          key={action.label}
+          aria-label={t('home.childAction', {action: action.label, name})}
+          variant="plain"
           isCompact
-          onPress={() => openAbsenceSheet(booking)}
+          style={styles.footerButton}
+          {...action}
         />
-      )}
-    </ButtonRow>
+      ))}
+    </Row>
   );
 }
 
 export function ChildCard({child}) {
   const styles = useStyles();
-  const {colors} = useAppTheme();
   const navigation = useNavigation();
   const nextBooking = child.nextBookings.find(isUpcoming);
   const openChild = () => navigation.navigate('Child', {studentId: child.id});
   return (
     <Card style={styles.card}>
-      <Touchable onPress={openChild} style={styles.header}>
-        <Avatar name={child.name} />
-        <Column isFilling>
-          <AppText variant="title" numberOfLines={2}>
-            {child.name}
-          </AppText>
-          <AppText variant="detail" tone="secondaryText" numberOfLines={2}>
-            {child.businessName}
-          </AppText>
-        </Column>
-        <Icon name="chevron-right" />
-      </Touchable>
-      <Column gap={14} style={styles.section}>
+      <ChildHeader child={child} onPress={openChild} />
+      <Column gap={14} style={styles.body}>
         <NextLessonPanel child={child} booking={nextBooking} />
-        {nextBooking && <NextLessonButtons booking={nextBooking} />}
+        <Touchable onPress={openChild} style={styles.balance}>
+          <ChildBalance child={child} />
+        </Touchable>
       </Column>
-      <Touchable onPress={openChild} style={[styles.section, styles.balance]}>
-        <Waves color={colors.primary} height={56} />
-        <ChildBalance child={child} />
-      </Touchable>
+      {nextBooking && <NextLessonButtons booking={nextBooking} />}
     </Card>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
-  header: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14},
-  section: {padding: 14, borderTopWidth: 1, borderTopColor: colors.border},
-  balance: {paddingTop: 12, paddingBottom: 16},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingLeft: 16,
+    paddingRight: 10,
+    paddingVertical: 12,
+    backgroundColor: getTint(colors.primary),
+  },
+  avatarRing: {padding: 3, borderRadius: 26, backgroundColor: colors.card},
+  body: {padding: 14},
+  balance: {padding: 12, borderRadius: 12, backgroundColor: colors.background},
+  footer: {borderTopWidth: 1, borderTopColor: colors.border},
+  footerButton: {flexGrow: 1, minHeight: 48},
 }));

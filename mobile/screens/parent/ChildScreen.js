@@ -23,7 +23,7 @@ function ChildDetail({child, navigation}) {
     <ScrollScreen>
       <Hero name={child.name} detail={child.businessName} />
       <Card>
-        <ChildBalance child={child} />
+        <ChildBalance child={child} hasMeter={false} />
       </Card>
       <QueryState query={studentQuery}>
         {({packages}) => <PackageGroup packages={packages} today={today} />}
