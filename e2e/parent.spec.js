@@ -32,7 +32,7 @@ test('a reschedule reaches the parent by push, email and inbox, and strikes the 
   await app.launch(school.owner);
   await app.tapButton(/^4:00 – 4:45 pm/);
   await app.tapButton('Reschedule');
-  await app.pickValue('Time', '17:00');
+  await app.pickValue('New time', '17:00');
 
   await app.tapButton('Move lesson');
 
@@ -44,7 +44,7 @@ test('a reschedule reaches the parent by push, email and inbox, and strikes the 
     MOVED_TITLE,
   );
   await app.launch(parent);
-  await app.tapButton(/^Notifications/);
+  await app.tapButton(/^Inbox/);
   await app.tapButton(new RegExp(MOVED_TITLE));
   await app.expectText('Mon 1 Mar, 5:00 pm');
   await expect(app.getText('Mon 1 Mar, 4:00 pm')).toHaveCSS('text-decoration-line', 'line-through');

@@ -109,6 +109,14 @@ test('a move within the day keeps the absence', async () => {
   assert.deepEqual(await listRosterAbsences(), [['Ava Lim', 'Fever']]);
 });
 
+test('a move to another day clears the absence', async () => {
+  await reportAbsence(family, session, 'Fever');
+
+  await moveSession(school, session, '2027-03-02T07:00:00+08:00');
+
+  assert.deepEqual(await listRosterAbsences(), []);
+});
+
 test('refuses a report for a time that the lesson no longer has', async () => {
   await moveSession(school, session, '2027-03-02T16:00:00+08:00');
 
