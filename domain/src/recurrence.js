@@ -24,42 +24,44 @@ function isInFifthWeek(date) {
   return Number(date.slice(-2)) > 28;
 }
 
-function isClosed(closure, date, location) {
-  const isSameLocation =
-    closure.location === null || closure.location.toLowerCase() === location.toLowerCase();
-  return isSameLocation && closure.startDate <= date && date <= closure.endDate;
+/** Returns the first of `closures` that closes `location` on `date`, or undefined. */
+export function findCoveringClosure(closures, date, location) {
+  return closures.find(
+    closure =>
+      closure.startDate <= date &&
+      date <= closure.endDate &&
+      (closure.location === null || closure.location.toLowerCase() === location.toLowerCase()),
+  );
 }
 
 /**
  * Lists the `{patternDate, date}` of each occurrence after `series.generatedThrough`, up to
  * `horizon`. Dates skipped for a closure or a fifth week do not count towards `occurrences`.
+ * The returned `generatedThrough` is the last pattern date that was examined.
  */
 export function listOccurrences(series, horizon, closures) {
-  const firstDate = series.generatedThrough
-    ? addDays(series.generatedThrough, 1)
-    : series.startDate;
   const lastDate = series.endDate && series.endDate < horizon ? series.endDate : horizon;
   const remainingCount = (series.occurrences ?? Infinity) - (series.generatedCount ?? 0);
   const occurrences = [];
   const skippedDates = [];
 
-  for (
-    let patternDate = firstDate;
-    patternDate <= lastDate && occurrences.length < remainingCount;
-    patternDate = addDays(patternDate, 1)
-  ) {
+  let patternDate = series.generatedThrough ?? addDays(series.startDate, -1);
+  while (patternDate < lastDate && occurrences.length < remainingCount) {
+    patternDate = addDays(patternDate, 1);
     if (!series.patternWeekdays.includes(getWeekday(patternDate))) {
       continue;
     }
     const date = getOccurrenceDate(patternDate, series.dayOffsets);
-    const closure = closures.find(candidate => isClosed(candidate, date, series.location));
-    if (closure || (series.skipFifthWeek && isInFifthWeek(date))) {
-      skippedDates.push({date, closureName: closure?.name ?? null});
+    const closure = findCoveringClosure(closures, date, series.location);
+    if (series.skipFifthWeek && isInFifthWeek(date)) {
+      skippedDates.push({patternDate, date, closureName: null});
+    } else if (closure) {
+      skippedDates.push({patternDate, date, closureName: closure.name});
     } else {
       occurrences.push({patternDate, date});
     }
   }
 
   const isFinished = lastDate === series.endDate || occurrences.length >= remainingCount;
-  return {occurrences, skippedDates, isFinished};
+  return {occurrences, skippedDates, generatedThrough: patternDate, isFinished};
 }

@@ -1,17 +1,21 @@
 import {discardMarks} from '../attendance/discardMarks.js';
-import {updateRecord} from '../database/updateRecord.js';
+import {endSeries} from '../cancellations/seriesCountsSql.js';
 import {saveSessionChanges} from './saveSessionChanges.js';
 import {assertDiscardConfirmed, assertSessionNotCancelled} from './sessionAssertions.js';
 import {isUnmarkedAndActive, lockSessionScope} from './sessionScope.js';
 import {findSessionView} from './sessionViewsSql.js';
 
-/** Cancels locked session records, and removes their marks. */
-export async function cancelSessionRecords(transaction, context, sessions, reason) {
+/**
+ * Cancels locked session records, and removes their marks. The optional `notesById` maps a session
+ * id to extra text for its line in the notice.
+ */
+export async function cancelSessionRecords(transaction, context, sessions, reason, notesById) {
   const markedSessions = sessions.filter(session => session.markedStudentIds.length > 0);
   await discardMarks(transaction, context, markedSessions);
   const changes = sessions.map(session => ({
     before: session,
     after: {...session, cancelledAt: context.now, cancelReason: reason},
+    note: notesById?.get(session.id),
   }));
   await saveSessionChanges(transaction, context, 'CANCELLED', changes);
 }
@@ -28,7 +32,7 @@ export async function cancelSession(transaction, context, sessionId, input) {
   const sessions = [selected, ...following.filter(isUnmarkedAndActive)];
   await cancelSessionRecords(transaction, context, sessions, input.reason);
   if (isSeriesChange) {
-    await updateRecord(transaction, 'series', selected.seriesId, {isFinished: true});
+    await endSeries(transaction, selected.seriesId, selected.startsAt);
   }
   return findSessionView(transaction, context, sessionId);
 }

@@ -1,0 +1,33 @@
+import {getLocalDate} from '@otterlane/domain/dates';
+import {findCoveringClosure} from '@otterlane/domain/recurrence';
+
+import {buildSeriesSession} from '../scheduling/generateSessions.js';
+import {listClosures} from '../scheduling/seriesSql.js';
+import {listRestorableClosedSessionIds} from './closuresSql.js';
+import {listSkippedOccurrences} from './skippedOccurrencesSql.js';
+
+async function planSkippedSessions(database, {business, now}, closure) {
+  const closures = await listClosures(database, business.id);
+  const otherClosures = closures.filter(({id}) => id !== closure.id);
+  const occurrences = await listSkippedOccurrences(database, closure);
+  return occurrences.flatMap(({patternDate, ...series}) => {
+    const session = buildSeriesSession(series, patternDate, business.timezone);
+    const date = getLocalDate(session.startsAt, business.timezone);
+    const isRestorable =
+      session.startsAt > now &&
+      (series.cancelledFrom === null || session.startsAt < series.cancelledFrom) &&
+      !findCoveringClosure(otherClosures, date, session.location);
+    return isRestorable ? [session] : [];
+  });
+}
+
+/**
+ * Returns what removing `closure` can restore: `cancelledIds` of stored sessions, and unsaved
+ * `skippedSessions` for the dates that generation skipped. Neither is within another closure.
+ */
+export async function planClosureRestoration(database, context, closure) {
+  return {
+    cancelledIds: await listRestorableClosedSessionIds(database, context, closure),
+    skippedSessions: await planSkippedSessions(database, context, closure),
+  };
+}

@@ -1,0 +1,67 @@
+// A session that a closure cancels does not use up the occurrence count of its series. The series
+// gets a replacement session at its end, and loses it again when the original is restored.
+import {groupByKey, listUniqueValues} from '@otterlane/domain/collections';
+import {formatInstant} from '@otterlane/domain/dateFormats';
+
+import {generateSessions} from '../scheduling/generateSessions.js';
+import {lockSessions} from '../scheduling/sessionLocksSql.js';
+import {listSessionRecords} from '../scheduling/sessionRecordsSql.js';
+import {isUnmarkedAndActive} from '../scheduling/sessionScope.js';
+import {
+  adjustGeneratedCounts,
+  deleteSessions,
+  listSurplusSessionIds,
+  reopenSeries,
+  rewindSeries,
+} from './seriesCountsSql.js';
+
+function listSeriesIds(sessions) {
+  return listUniqueValues(sessions.map(session => session.seriesId));
+}
+
+/** Pairs originals with the replacements of their series in time order. Maps original id to note. */
+function createNotes({business}, originals, replacements, prefix) {
+  const replacementsBySeries = groupByKey(replacements, session => session.seriesId);
+  const notesById = new Map();
+  for (const {id, seriesId} of originals) {
+    const replacement = replacementsBySeries.get(seriesId)?.shift();
+    if (replacement) {
+      notesById.set(id, `(${prefix} ${formatInstant(replacement.startsAt, business.timezone)})`);
+    }
+  }
+  return notesById;
+}
+
+/** Call with the records that a closure is about to cancel. Returns the notes for their notice. */
+export async function addReplacementSessions(transaction, context, originals) {
+  await adjustGeneratedCounts(transaction, originals, -1);
+  const seriesList = await reopenSeries(transaction, listSeriesIds(originals), context.today);
+  const replacements = await generateSessions(transaction, context, seriesList);
+  return createNotes(context, originals, replacements, 'replaced by');
+}
+
+/**
+ * Call with the records that are about to be restored, after resetting is_cancelled_by_closure.
+ * An original is itself among `removedIds` when it replaced a session that is already restored.
+ */
+export async function removeReplacementSessions(transaction, context, originals) {
+  await adjustGeneratedCounts(transaction, originals, 1);
+  const surplusIds = await listSurplusSessionIds(
+    transaction,
+    listSeriesIds(originals),
+    context.now,
+  );
+  await lockSessions(transaction, surplusIds);
+
+  const originalIds = new Set(originals.map(session => session.id));
+  const removedSessions = (await listSessionRecords(transaction, surplusIds)).filter(
+    session => isUnmarkedAndActive(session) || originalIds.has(session.id),
+  );
+  const removedIds = new Set(removedSessions.map(session => session.id));
+  await deleteSessions(transaction, [...removedIds]);
+  await adjustGeneratedCounts(transaction, removedSessions, -1);
+  await rewindSeries(transaction, listSeriesIds(removedSessions));
+
+  const replacements = removedSessions.filter(session => !originalIds.has(session.id));
+  return {removedIds, notesById: createNotes(context, originals, replacements, 'instead of')};
+}

@@ -1,0 +1,88 @@
+import {executeStatement, queryRow, queryRows, sql} from '../database/query.js';
+
+const CAN_ADD_REPLACEMENTS = sql`series.occurrences IS NOT NULL AND series.cancelled_from IS NULL
+  AND cardinality(series.student_ids) > 0`;
+
+export function endSeries(transaction, seriesId, cancelledFrom) {
+  return executeStatement(
+    transaction,
+    sql`UPDATE series
+        SET is_finished = true, cancelled_from = least(cancelled_from, ${cancelledFrom})
+        WHERE id = ${seriesId}`,
+  );
+}
+
+export async function countReplaceableSessions(database, sessionIds) {
+  const {count} = await queryRow(
+    database,
+    sql`SELECT count(*) FROM sessions s JOIN series ON series.id = s.series_id
+        WHERE s.id = ANY (${sessionIds}) AND ${CAN_ADD_REPLACEMENTS}`,
+  );
+  return count;
+}
+
+/** Adds `increment` to a series' generated_count once for each of its `sessions`. */
+export function adjustGeneratedCounts(transaction, sessions, increment) {
+  return executeStatement(
+    transaction,
+    sql`UPDATE series
+        SET generated_count = generated_count + change.amount,
+          is_finished = is_finished OR (generated_count + change.amount >= occurrences) IS TRUE
+        FROM (
+          SELECT id, count(*) * ${increment} AS amount
+          FROM unnest(${sessions.map(session => session.seriesId)}::uuid[]) AS id GROUP BY id
+        ) change
+        WHERE series.id = change.id`,
+  );
+}
+
+/** Lets the finished series that are below their count generate after `today`, and returns them. */
+export function reopenSeries(transaction, seriesIds, today) {
+  return queryRows(
+    transaction,
+    sql`UPDATE series
+        SET is_finished = false, generated_through = greatest(generated_through, ${today})
+        WHERE id = ANY (${seriesIds}) AND is_finished AND generated_count < occurrences
+          AND ${CAN_ADD_REPLACEMENTS}
+        RETURNING *`,
+  );
+}
+
+/**
+ * Returns the ids of the last sessions of each series, as many as it has above its count. Leaves
+ * out one that has started, was moved on its own, or has a student from outside the series.
+ */
+export async function listSurplusSessionIds(database, seriesIds, now) {
+  const rows = await queryRows(
+    database,
+    sql`SELECT s.id
+        FROM series CROSS JOIN LATERAL (
+          SELECT * FROM sessions WHERE series_id = series.id AND NOT is_cancelled_by_closure
+          ORDER BY pattern_date DESC
+          LIMIT greatest(series.generated_count - series.occurrences, 0)
+        ) s
+        WHERE series.id = ANY (${seriesIds}) AND s.starts_at > ${now} AND NOT s.is_exception
+          AND ARRAY(SELECT student_id FROM session_students WHERE session_id = s.id)
+            <@ series.student_ids`,
+  );
+  return rows.map(row => row.id);
+}
+
+export function deleteSessions(transaction, sessionIds) {
+  return executeStatement(transaction, sql`DELETE FROM sessions WHERE id = ANY (${sessionIds})`);
+}
+
+/** Moves generated_through back to each series' last session, so later dates can generate again. */
+export function rewindSeries(transaction, seriesIds) {
+  return executeStatement(
+    transaction,
+    sql`WITH rewound AS (
+          UPDATE series
+          SET generated_through = (SELECT max(pattern_date) FROM sessions WHERE series_id = series.id)
+          WHERE id = ANY (${seriesIds})
+          RETURNING id, generated_through
+        )
+        DELETE FROM skipped_occurrences o USING rewound
+        WHERE o.series_id = rewound.id AND o.pattern_date > rewound.generated_through`,
+  );
+}
