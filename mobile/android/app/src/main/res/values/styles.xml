@@ -1,9 +1,15 @@
-<resources>
+<resources xmlns:tools="http://schemas.android.com/tools">
 
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- The text cursor and the date and time pickers use colorAccent. -->
+        <item name="colorAccent">@color/app_primary</item>
+        <item name="android:statusBarColor">@android:color/transparent</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
+        <!-- The window shows the launch screen until React Native draws over it. -->
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <item name="android:windowSplashScreenAnimatedIcon" tools:targetApi="31">@drawable/launch_logo</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/app_background</item>
     </style>
 
 </resources>
