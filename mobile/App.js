@@ -10,6 +10,7 @@ import {AppNavigator} from './navigation/AppNavigator';
 import {CrashScreen} from './screens/account/CrashScreen';
 import {LaunchScreen} from './screens/auth/LaunchScreen';
 import {queryClient} from './src/api/queryClient';
+import {useReviewPrompt} from './src/hooks/useReviewPrompt';
 import {ServicesContext} from './src/services/ServicesContext';
 import {startApp} from './src/startApp';
 import {AppThemeProvider} from './src/theme';
@@ -17,6 +18,7 @@ import {AppThemeProvider} from './src/theme';
 function AppContent({services}) {
   const [isStarted, setIsStarted] = useState(false);
   const {showBoundary} = useErrorBoundary();
+  useReviewPrompt();
 
   useEffect(() => {
     startApp(services).then(() => setIsStarted(true), showBoundary);

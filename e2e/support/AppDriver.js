@@ -25,6 +25,12 @@ export class AppDriver {
     await this.page.goto(link ? `${previewUrl}/?${new URLSearchParams({link})}` : previewUrl);
   }
 
+  /** Starts the app again at the server's time, with what it has stored. */
+  async restart() {
+    await this.page.clock.setSystemTime(this.server.clock.getCurrentInstant());
+    await this.page.reload();
+  }
+
   /** A string `name` must match whole. `scope` defaults to the screen or sheet in front. */
   getControl(role, name, scope = this.page) {
     return scope.getByRole(role, {name, exact: true});

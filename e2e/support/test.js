@@ -4,6 +4,7 @@ import {createSchool, TEST_START_INSTANT} from '../../backend/test/support/fixtu
 import {startTestServer} from '../../backend/test/support/startTestServer.js';
 import {startPreviewServer} from '../../dev/startPreviewServer.js';
 import {AppDriver} from './AppDriver.js';
+import {createPhoneNetwork} from './createPhoneNetwork.js';
 
 export {expect};
 
@@ -24,6 +25,7 @@ export const test = baseTest.extend({
     await use(sharedServer);
   },
   school: async ({server}, use) => use(await createSchool(server)),
+  network: async ({page}, use) => use(await createPhoneNetwork(page)),
   app: async ({page, server}, use) => {
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));

@@ -1,16 +1,29 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
+import i18next from 'i18next';
 import {AppState} from 'react-native';
 
 import {ACCOUNT_QUERY} from './api/account';
 import {configureApiClient} from './api/client';
 import {queryClient} from './api/queryClient';
 import {clearSignedInUser} from './authentication';
+import {startOfflineSync} from './offline/offlineSync';
+import {restoreStoredCache} from './offline/storedCache';
+import {getQueueEntries} from './stores/attendanceQueueStore';
 import {useAuthStore} from './stores/authStore';
 import {loadPreferences} from './stores/preferencesStore';
+import {displayToast} from './stores/toastStore';
+
+function handleExpiredToken(services) {
+  const hasQueuedMarks = getQueueEntries().length > 0;
+  clearSignedInUser(services);
+  if (hasQueuedMarks) {
+    displayToast({message: i18next.t('offline:signInToSend'), tone: 'warning'});
+  }
+}
 
 function handleRequestError(services, error) {
   if (error.code === 'UNAUTHENTICATED') {
-    clearSignedInUser(services);
+    handleExpiredToken(services);
   } else if (error.status === 403) {
     // The user's permissions have changed, and the tabs and buttons must follow.
     queryClient.invalidateQueries({queryKey: ACCOUNT_QUERY.queryKey});
@@ -32,5 +45,10 @@ export async function startApp(services) {
   focusManager.setEventListener(subscribeToForeground);
 
   await loadPreferences(services.storage);
-  useAuthStore.setState({token: await services.tokenStore.readToken()});
+  const token = await services.tokenStore.readToken();
+  useAuthStore.setState({token});
+  if (token) {
+    await restoreStoredCache(services.storage);
+    startOfflineSync(services.storage);
+  }
 }

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getUnmarkedSessionsQuery} from '../../src/api/sessions';
 import {usePagedQuery} from '../../src/hooks/useApiQuery';
+import {useSessionsWithQueuedMarks} from '../../src/hooks/useQueuedMarks';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {DetailItem} from '../DetailGroup';
 import {PreviewGroup} from '../PreviewGroup';
@@ -14,18 +15,19 @@ export function NeedsMarkingGroup({coachMembershipId}) {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
   const {business, today} = useWorkspace();
-  const selectEarlierSessions = ({pages}) =>
-    pages[0].items.filter(session => getLocalDate(session.startsAt, business.timezone) < today);
-  const sessionsQuery = usePagedQuery(getUnmarkedSessionsQuery(business.id, {coachMembershipId}), {
-    select: selectEarlierSessions,
-  });
-  if (!sessionsQuery.data?.length) {
+  const sessionsQuery = usePagedQuery(getUnmarkedSessionsQuery(business.id, {coachMembershipId}));
+  const sessions = useSessionsWithQueuedMarks(sessionsQuery.data).filter(
+    ({status, startsAt}) =>
+      ['SCHEDULED', 'RESCHEDULED'].includes(status) &&
+      getLocalDate(startsAt, business.timezone) < today,
+  );
+  if (sessions.length === 0) {
     return null;
   }
   return (
     <PreviewGroup
       title={t('needsMarking.title')}
-      query={sessionsQuery}
+      query={{data: sessions}}
       renderItem={session => (
         <DetailItem
           icon="clipboard-alert-outline"

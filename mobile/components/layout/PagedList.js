@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
 
+import {useIsOnline} from '../../src/hooks/useIsOnline';
 import {LIST_GUTTER, useAppTheme} from '../../src/theme';
+import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {hasVisibleData, QueryPlaceholder} from './QueryState';
 import {useRefreshControl} from './useRefreshControl';
@@ -9,6 +11,14 @@ import {useRefreshControl} from './useRefreshControl';
 function NextPageState({query}) {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
+  const isOnline = useIsOnline();
+  if (query.hasNextPage && !isOnline) {
+    return (
+      <AppText variant="detail" tone="secondaryText" isCentered>
+        {t('notCached.nextPage')}
+      </AppText>
+    );
+  }
   if (query.isFetchingNextPage) {
     return <ActivityIndicator aria-label={t('loading')} color={colors.primary} />;
   }
@@ -32,7 +42,7 @@ export function PagedList({query, items = query.data, renderItem, header, emptyS
       renderItem={({item}) => renderItem(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={isLoaded ? emptyState : <QueryPlaceholder query={query} />}
-      ListFooterComponent={<NextPageState query={query} />}
+      ListFooterComponent={isLoaded ? <NextPageState query={query} /> : null}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
       refreshControl={useRefreshControl()}
       windowSize={7}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
+import {isAccessError} from '../../src/api/queryClient';
 import {describeError} from '../../src/i18n/describeError';
 import {useAppTheme} from '../../src/theme';
 import {EmptyState} from '../EmptyState';
@@ -21,7 +22,9 @@ export function NotFoundState() {
 
 /** Cached data stays on screen after a failed refresh, unless the server has refused it. */
 export function hasVisibleData(query) {
-  return query.data !== undefined && ![403, 404].includes(query.error?.status);
+  // Offline, the previous search or filter's result would stay on screen as if it were this one's.
+  const hasStalePlaceholder = query.isPlaceholderData && query.isPaused;
+  return query.data !== undefined && !hasStalePlaceholder && !isAccessError(query.error);
 }
 
 /** The loading, offline, no-access or error state of a query without visible data. */

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import {useAttendance} from '../../src/hooks/useAttendance';
 import {useOpenLesson} from '../../src/hooks/useOpenLesson';
+import {useQueuedMarks} from '../../src/hooks/useQueuedMarks';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {openSheet} from '../../src/stores/sheetStore';
 import {AppText} from '../AppText';
@@ -19,7 +20,8 @@ import {LessonStatusChip} from './LessonStatusChip';
 import {RosterItem} from './RosterItem';
 
 /** A session with its roster and the buttons that mark it. */
-export const AttendanceCard = memo(function AttendanceCard({session}) {
+export const AttendanceCard = memo(function AttendanceCard({session: savedSession}) {
+  const session = useQueuedMarks(savedSession);
   const markStudents = useAttendance(session);
   const timeRange = formatTimeRange(session, useWorkspace().business.timezone);
   const isCancelled = session.status === 'CANCELLED';

@@ -1,11 +1,14 @@
 import {OUTCOMES} from '@otterlane/domain/schemas/attendance';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {AppText} from '../AppText';
 import {Avatar} from '../Avatar';
 import {DetailItem} from '../DetailGroup';
 import {Icon} from '../Icon';
+import {Row} from '../layout/Flex';
+import {SyncStatusLabel} from '../offline/SyncStatusLabel';
 import {chooseOption} from '../sheets/chooseOption';
 import {StatusChip} from '../StatusChip';
 import {useBalanceSummary} from '../students/BalanceChip';
@@ -68,7 +71,10 @@ export function RosterItem({session, student, markStudents, extraOptions = []}) 
       isDense
       onPress={options.length > 0 ? chooseAction : undefined}
     >
-      {student.remainingCredits !== undefined && <BalanceText student={student} />}
+      <Row isWrapping style={styles.statusRow}>
+        {student.remainingCredits !== undefined && <BalanceText student={student} />}
+        {student.syncStatus && <SyncStatusLabel syncStatus={student.syncStatus} />}
+      </Row>
       {student.isAbsenceReported && (
         <AppText variant="captionStrong" tone="warning">
           {[t('roster.absenceReported'), student.absenceNote].filter(Boolean).join(': ')}
@@ -82,3 +88,5 @@ export function RosterItem({session, student, markStudents, extraOptions = []}) 
     </DetailItem>
   );
 }
+
+const styles = StyleSheet.create({statusRow: {rowGap: 0}});

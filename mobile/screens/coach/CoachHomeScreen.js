@@ -1,5 +1,3 @@
-import {formatDay} from '@otterlane/domain/dateFormats';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {InvitationCards} from '../../components/account/InvitationCards';
@@ -7,48 +5,24 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {CancelTodayButton} from '../../components/cancellations/CancelTodayButton';
 import {ChoiceChips} from '../../components/ChoiceChips';
 import {EmptyState} from '../../components/EmptyState';
-import {GreetingCard} from '../../components/GreetingCard';
 import {GroupHeading} from '../../components/GroupHeading';
+import {DaySummary} from '../../components/home/DaySummary';
 import {NeedsMarkingGroup} from '../../components/home/NeedsMarkingGroup';
 import {SetupChecklist} from '../../components/home/SetupChecklist';
 import {Column} from '../../components/layout/Flex';
 import {PagedList} from '../../components/layout/PagedList';
 import {AttendanceCard} from '../../components/lessons/AttendanceCard';
-import {StatTiles} from '../../components/StatTiles';
 import {CoverageCallout} from '../../components/team/CoverageCallout';
 import {CoverCoachButton} from '../../components/team/CoverCoachButton';
-import {getSessionCountsQuery, getSessionsQuery} from '../../src/api/sessions';
-import {useApiQuery, usePagedQuery} from '../../src/hooks/useApiQuery';
+import {getSessionsQuery} from '../../src/api/sessions';
+import {usePagedQuery} from '../../src/hooks/useApiQuery';
+import {useCoachFilter} from '../../src/hooks/useCoachFilter';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
-
-function DaySummary({dayRange}) {
-  const {t} = useTranslation('home');
-  const {account, business, today} = useWorkspace();
-  const counts = useApiQuery(getSessionCountsQuery(business.id, dayRange)).data?.items[0];
-  return (
-    <Column gap={10}>
-      <GreetingCard name={account.user.name} summary={`${formatDay(today)} · ${business.name}`} />
-      {counts && (
-        <StatTiles
-          stats={[
-            {label: t('stats.lessons'), value: counts.sessionCount},
-            {label: t('stats.marked'), value: counts.completedCount, tone: 'success'},
-            {
-              label: t('stats.remaining'),
-              value: counts.sessionCount - counts.completedCount,
-              tone: 'primary',
-            },
-          ]}
-        />
-      )}
-    </Column>
-  );
-}
 
 export function CoachHomeScreen({navigation}) {
   const {t} = useTranslation('home');
   const {business, membership, today, hasPermission} = useWorkspace();
-  const [coachMembershipId, setCoachMembershipId] = useState(null);
+  const [coachMembershipId, setCoachMembershipId] = useCoachFilter({from: today, to: today});
   const dayRange = {from: today, to: today, coachMembershipId};
   const sessionsQuery = usePagedQuery(getSessionsQuery(business.id, dayRange));
   const canSchedule = hasPermission('manageSchedule');
@@ -59,7 +33,11 @@ export function CoachHomeScreen({navigation}) {
 
   const header = (
     <Column gap={16}>
-      <DaySummary dayRange={dayRange} />
+      <DaySummary
+        dayRange={dayRange}
+        sessions={sessionsQuery.data}
+        hasNextPage={sessionsQuery.hasNextPage}
+      />
       <InvitationCards />
       {canSchedule && business.hasTeam && <CoverageCallout />}
       {hasPermission('manageBusiness') && <SetupChecklist />}

@@ -1,5 +1,7 @@
 import {apiClient} from './client';
 
+const SEARCH_GC_TIME_MS = 5 * 60 * 1000;
+
 /** Describes a GET request for useApiQuery. Its cache key is its path and parameters. */
 export function defineQuery(path, params = {}) {
   return {queryKey: [path, params], queryFn: () => apiClient.get(path, {params})};
@@ -13,6 +15,7 @@ export function definePagedQuery(path, params = {}) {
       apiClient.get(path, {params: {limit: 50, ...params, cursor: pageParam}}),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
+    ...(params.search && {gcTime: SEARCH_GC_TIME_MS}),
   };
 }
 

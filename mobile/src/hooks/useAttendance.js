@@ -3,29 +3,33 @@ import {getLocalDate} from '@otterlane/domain/dates';
 import {useTranslation} from 'react-i18next';
 
 import {confirmAction} from '../../components/sheets/confirmAction';
-import {markAttendance} from '../api/sessions';
+import {getAttendanceQueue} from '../stores/attendanceQueueStore';
 import {displayToast} from '../stores/toastStore';
-import {useSave} from './useSave';
 import {useWorkspace} from './useWorkspace';
 
 function reverseMark({studentId, outcome, previousOutcome}) {
   return {studentId, outcome: previousOutcome, previousOutcome: outcome};
 }
 
-/** Returns `markStudents(students, outcome)` for entries of the session's roster. null unmarks. */
+/**
+ * Returns `markStudents(students, outcome)`, which queues marks for entries of the roster of a
+ * useQueuedMarks `session`. A null `outcome` unmarks.
+ */
 export function useAttendance(session) {
   const {t} = useTranslation('lessons');
   const {business, today} = useWorkspace();
-  const save = useSave({
-    request: ({marks}, options) =>
-      markAttendance(session.id, {version: session.version, marks}, options),
-    onSuccess: (response, {marks, message}) => {
-      if (message) {
-        const undoMarks = () => save.submit({marks: marks.map(reverseMark)});
-        displayToast({message, action: {label: t('undo'), onPress: undoMarks}});
+
+  async function enqueueMarks(marks, successToast) {
+    try {
+      await getAttendanceQueue().enqueueMarks(session, business.timezone, marks);
+      if (successToast) {
+        displayToast(successToast);
       }
-    },
-  });
+    } catch {
+      const action = {label: t('retry'), onPress: () => enqueueMarks(marks, successToast)};
+      displayToast({message: t('offline:storageFailed'), tone: 'error', action});
+    }
+  }
 
   function confirmEarlyMark(date) {
     return confirmAction({
@@ -40,17 +44,17 @@ export function useAttendance(session) {
     if (outcome !== null && date > today && !(await confirmEarlyMark(date))) {
       return;
     }
-    save.submit({
-      marks: students.map(student => ({
-        studentId: student.id,
-        outcome,
-        previousOutcome: student.outcome,
-      })),
-      message: t(outcome ? 'attendance.marked' : 'attendance.unmarked', {
-        count: students.length,
-        name: students[0].name,
-        outcome: outcome && t(`outcome.${outcome}`),
-      }),
+    const marks = students.map(student => ({
+      studentId: student.id,
+      outcome,
+      previousOutcome: student.outcome,
+    }));
+    const message = t(outcome ? 'attendance.marked' : 'attendance.unmarked', {
+      count: students.length,
+      name: students[0].name,
+      outcome: outcome && t(`outcome.${outcome}`),
     });
+    const action = {label: t('undo'), onPress: () => enqueueMarks(marks.map(reverseMark))};
+    await enqueueMarks(marks, {message, action});
   };
 }

@@ -1,9 +1,7 @@
-import {cleanup, configure} from '@testing-library/react-native';
+import {configure} from '@testing-library/react-native';
 
 import {TEST_START_INSTANT} from '../../../backend/test/support/fixtures';
-import {queryClient} from '../../src/api/queryClient';
-import {useSheetStore} from '../../src/stores/sheetStore';
-import {useToastStore} from '../../src/stores/toastStore';
+import {closeApp} from './closeApp';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -39,10 +37,7 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  cleanup();
-  queryClient.clear();
-  useSheetStore.setState({sheet: null});
-  useToastStore.setState({toast: null});
+afterEach(async () => {
+  await closeApp();
   jest.useRealTimers();
 });

@@ -15,8 +15,8 @@ import {LessonFlags} from '../../../components/lessons/LessonFlags';
 import {LessonStatusChip} from '../../../components/lessons/LessonStatusChip';
 import {OriginalTime} from '../../../components/lessons/OriginalTime';
 import {RosterGroup} from '../../../components/lessons/RosterGroup';
-import {getSessionQuery} from '../../../src/api/sessions';
-import {useApiQuery} from '../../../src/hooks/useApiQuery';
+import {useQueuedMarks} from '../../../src/hooks/useQueuedMarks';
+import {useSessionQuery} from '../../../src/hooks/useSessionQuery';
 import {useWorkspace} from '../../../src/hooks/useWorkspace';
 
 function LessonHeading({session, timezone}) {
@@ -41,40 +41,45 @@ function LessonHeading({session, timezone}) {
   );
 }
 
-export function LessonScreen({route}) {
+function LessonDetails({savedSession}) {
   const {t} = useTranslation('lessons');
   const {business, hasPermission} = useWorkspace();
-  const sessionQuery = useApiQuery(getSessionQuery(route.params.sessionId));
+  const session = useQueuedMarks(savedSession);
+  return (
+    <ScrollScreen>
+      <LessonHeading session={session} timezone={business.timezone} />
+      {session.status === 'CANCELLED' && (
+        <Callout
+          icon="calendar-remove-outline"
+          tone="error"
+          title={session.cancelReason}
+          message={t('detail.cancelled')}
+        />
+      )}
+      <RosterGroup session={session} />
+      <DetailGroup title={t('detail.details')}>
+        {business.hasTeam && <LessonCoachItem session={session} />}
+        <DetailItem
+          icon="map-marker-outline"
+          label={t('fields.location')}
+          title={session.location}
+        />
+        <DetailItem
+          icon="repeat"
+          label={t('detail.repeats')}
+          title={t(session.seriesId ? 'builder.type.WEEKLY' : 'builder.type.ONE_TIME')}
+        />
+      </DetailGroup>
+      {hasPermission('manageSchedule') && <LessonActions session={session} />}
+    </ScrollScreen>
+  );
+}
+
+export function LessonScreen({route}) {
+  const sessionQuery = useSessionQuery(route.params.sessionId);
   return (
     <QueryState query={sessionQuery}>
-      {session => (
-        <ScrollScreen>
-          <LessonHeading session={session} timezone={business.timezone} />
-          {session.status === 'CANCELLED' && (
-            <Callout
-              icon="calendar-remove-outline"
-              tone="error"
-              title={session.cancelReason}
-              message={t('detail.cancelled')}
-            />
-          )}
-          <RosterGroup session={session} />
-          <DetailGroup title={t('detail.details')}>
-            {business.hasTeam && <LessonCoachItem session={session} />}
-            <DetailItem
-              icon="map-marker-outline"
-              label={t('fields.location')}
-              title={session.location}
-            />
-            <DetailItem
-              icon="repeat"
-              label={t('detail.repeats')}
-              title={t(session.seriesId ? 'builder.type.WEEKLY' : 'builder.type.ONE_TIME')}
-            />
-          </DetailGroup>
-          {hasPermission('manageSchedule') && <LessonActions session={session} />}
-        </ScrollScreen>
-      )}
+      {session => <LessonDetails savedSession={session} />}
     </QueryState>
   );
 }

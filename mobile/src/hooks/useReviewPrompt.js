@@ -1,0 +1,19 @@
+import {useEffect} from 'react';
+
+import {reviewMarks} from '../../components/offline/reviewMarks';
+import {listRefusedEntries} from '../offline/queueEntries';
+import {useAttendanceQueueStore} from '../stores/attendanceQueueStore';
+import {useSheetStore} from '../stores/sheetStore';
+
+function handleQueueChange(state, previousState) {
+  const hasNewRefusal =
+    listRefusedEntries(state.entries).length > listRefusedEntries(previousState.entries).length;
+  if (hasNewRefusal && !useSheetStore.getState().sheet) {
+    reviewMarks();
+  }
+}
+
+/** Opens the review when the server refuses a mark, unless the user is in another sheet. */
+export function useReviewPrompt() {
+  useEffect(() => useAttendanceQueueStore.subscribe(handleQueueChange), []);
+}
