@@ -11,6 +11,8 @@ export const PREVIEW_BUILD_OPTIONS = {
   format: 'esm',
   jsx: 'automatic',
   alias: {'react-native': 'react-native-web'},
+  // Native only, and never loaded in the preview: see preview/setUpCharts.js.
+  external: ['react-native-linear-gradient'],
   // Libraries ship their browser code in .web.js files.
   resolveExtensions: ['.web.js', '.js', '.json'],
   loader: {'.js': 'jsx', '.html': 'copy', '.ttf': 'file', '.png': 'dataurl'},

@@ -8,6 +8,7 @@ import {registerBulkCancellationRoutes} from './cancellations/bulkCancellationRo
 import {registerClosureRoutes} from './cancellations/closureRoutes.js';
 import {registerCreditRoutes} from './credits/creditRoutes.js';
 import {registerDiscountRoutes} from './discounts/discountRoutes.js';
+import {registerExportRoutes} from './exports/exportRoutes.js';
 import {registerFamilyInvoiceRoutes} from './families/familyInvoiceRoutes.js';
 import {registerFamilyRoutes} from './families/familyRoutes.js';
 import {registerHealthRoutes} from './http/healthRoutes.js';
@@ -17,6 +18,7 @@ import {registerInvoiceRoutes} from './invoices/invoiceRoutes.js';
 import {registerInboxRoutes} from './notifications/inboxRoutes.js';
 import {registerDeviceTokenRoutes} from './push/deviceTokenRoutes.js';
 import {registerReminderRoutes} from './reminders/reminderRoutes.js';
+import {registerReportRoutes} from './reports/reportRoutes.js';
 import {registerSaleRoutes} from './sales/saleRoutes.js';
 import {registerCalendarRoutes} from './scheduling/calendarRoutes.js';
 import {registerSchedulingRoutes} from './scheduling/schedulingRoutes.js';
@@ -37,6 +39,7 @@ export const ROUTE_PLUGINS = [
   registerCreditRoutes,
   registerDeviceTokenRoutes,
   registerDiscountRoutes,
+  registerExportRoutes,
   registerFamilyInvoiceRoutes,
   registerFamilyRoutes,
   registerHealthRoutes,
@@ -46,6 +49,7 @@ export const ROUTE_PLUGINS = [
   registerInvoiceRoutes,
   registerParentLinkRoutes,
   registerReminderRoutes,
+  registerReportRoutes,
   registerSaleRoutes,
   registerSchedulingRoutes,
   registerStudentRoutes,

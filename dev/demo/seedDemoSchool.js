@@ -16,12 +16,13 @@ import {seedInvoices} from './seedInvoices.js';
 import {seedAttendance, seedLessonChanges, seedSeries} from './seedLessons.js';
 import {seedPackages} from './seedPackages.js';
 import {seedPeople} from './seedPeople.js';
+import {seedReports} from './seedReports.js';
 import {seedTeamChanges} from './seedTeamChanges.js';
 
 const HISTORY_DAYS = 35;
 
 // These start with the clock on the school's first day.
-const HISTORY_STEPS = [seedPackages, seedSeries, seedAttendance];
+const HISTORY_STEPS = [seedPackages, seedSeries, seedAttendance, seedReports];
 
 // These start with the clock two hours before now.
 const RECENT_STEPS = [seedLessonChanges, seedInvoices, seedTeamChanges, seedAbsences, seedClosures];

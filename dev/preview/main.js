@@ -1,3 +1,5 @@
+import './setUpCharts';
+
 import {AppRegistry} from 'react-native';
 
 import {App} from '../../mobile/App';

@@ -2,6 +2,12 @@
 export const MORE_MENU = {
   school: [
     {
+      screenName: 'Report',
+      icon: 'chart-box-outline',
+      textKey: 'reports:menu',
+      permission: 'viewReports',
+    },
+    {
       screenName: 'Team',
       icon: 'account-group-outline',
       textKey: 'team:menu',
@@ -33,6 +39,20 @@ export const MORE_MENU = {
       icon: 'tag-outline',
       textKey: 'discounts:menu',
       permission: 'manageInvoices',
+    },
+  ],
+  data: [
+    {
+      screenName: 'ImportStudents',
+      icon: 'file-upload-outline',
+      textKey: 'spreadsheets:import',
+      permission: 'editStudents',
+    },
+    {
+      screenName: 'Export',
+      icon: 'file-download-outline',
+      textKey: 'spreadsheets:export',
+      permission: 'exportRecords',
     },
   ],
   settings: [

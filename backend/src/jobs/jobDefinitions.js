@@ -5,6 +5,7 @@ import {sendNoticePush} from '../notifications/sendNoticePush.js';
 import {syncDeviceToken} from '../push/syncDeviceToken.js';
 import {sendBillingAlerts} from '../reminders/sendBillingAlerts.js';
 import {sendReminders} from '../reminders/sendReminders.js';
+import {sendWeeklyReports} from '../reports/sendWeeklyReports.js';
 import {extendSeries} from '../scheduling/extendSeries.js';
 import {deleteExpiredRecords} from './deleteExpiredRecords.js';
 
@@ -18,6 +19,7 @@ export const JOB_DEFINITIONS = {
   sendNoticePush: {run: sendNoticePush},
   sendReminders: {run: sendReminders, cron: '* * * * *'},
   sendSignInCode: {run: sendSignInCode},
+  sendWeeklyReports: {run: sendWeeklyReports, cron: '*/15 * * * *'},
   syncDeviceToken: {run: syncDeviceToken},
 };
 

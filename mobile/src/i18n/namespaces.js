@@ -10,6 +10,8 @@ export {default as notifications} from './en/notifications.json';
 export {default as offline} from './en/offline.json';
 export {default as parent} from './en/parent.json';
 export {default as payments} from './en/payments.json';
+export {default as reports} from './en/reports.json';
 export {default as sales} from './en/sales.json';
+export {default as spreadsheets} from './en/spreadsheets.json';
 export {default as students} from './en/students.json';
 export {default as team} from './en/team.json';

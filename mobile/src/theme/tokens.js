@@ -22,6 +22,7 @@ export const TEXT_VARIANTS = {
   detailStrong: {fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18, letterSpacing: 0.2},
   caption: {fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16, letterSpacing: 0.2},
   captionStrong: {fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16, letterSpacing: 0.2},
+  chartLabel: {fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 18},
   overline: {
     fontFamily: FONTS.bold,
     fontSize: 12,

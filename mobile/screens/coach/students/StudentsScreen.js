@@ -8,6 +8,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {FloatingAddButton} from '../../../components/FloatingAddButton';
 import {Column} from '../../../components/layout/Flex';
 import {PagedList} from '../../../components/layout/PagedList';
+import {TopBarAction} from '../../../components/layout/TopBarAction';
 import {SearchField} from '../../../components/SearchField';
 import {StudentRow} from '../../../components/students/StudentRow';
 import {getStudentsQuery} from '../../../src/api/students';
@@ -62,6 +63,12 @@ export function StudentsScreen({navigation, route}) {
         }
       />
       {addAction && !hasNoStudents && <FloatingAddButton {...addAction} />}
+      {addAction && (
+        <TopBarAction
+          label={t('spreadsheets:import.action')}
+          onPress={() => navigation.navigate('ImportStudents')}
+        />
+      )}
     </>
   );
 }

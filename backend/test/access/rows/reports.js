@@ -1,0 +1,3 @@
+export const ALLOWED_ROLES = {
+  'GET /businesses/:businessId/reports/weekly': ['owner', 'viewReports'],
+};

@@ -1,0 +1,12 @@
+import {test} from '../support/screenshotTest.js';
+
+test('weekly report', async ({app, demo, capture}) => {
+  await app.launch(demo.owner);
+  await app.openTab('More');
+  await app.tapButton(/^Weekly report/);
+  await capture('report-current');
+  await app.tapButton('Previous week');
+  await capture('report');
+  await app.tapControl('radio', 'Lessons held');
+  await capture('report-lessons', {height: 1250});
+});

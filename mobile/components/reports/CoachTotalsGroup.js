@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '../AppText';
+import {Avatar} from '../Avatar';
+import {DetailGroup, DetailItem} from '../DetailGroup';
+
+export function CoachTotalsGroup({coaches}) {
+  const {t} = useTranslation('reports');
+  return (
+    <DetailGroup title={t('coaches.title')}>
+      {coaches.map(({id, name, colorIndex, sessionCount, minuteCount}) => (
+        <DetailItem
+          key={id}
+          leading={<Avatar name={name} colorIndex={colorIndex} size={36} />}
+          title={name}
+          detail={t('lessonCount', {count: sessionCount})}
+          trailing={
+            <AppText variant="rowTitle">
+              {t('coaches.hours', {hourCount: Number((minuteCount / 60).toFixed(2))})}
+            </AppText>
+          }
+        />
+      ))}
+      {coaches.length === 0 && (
+        <DetailItem icon="swim" tone="secondaryText" detail={t('coaches.empty')} />
+      )}
+    </DetailGroup>
+  );
+}
