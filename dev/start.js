@@ -16,7 +16,8 @@ import {PREVIEW_BUILD_OPTIONS} from './previewBuildOptions.js';
 import {startPreviewServer} from './startPreviewServer.js';
 
 const DATABASE_NAME = 'otterlane_dev';
-const {PORT = 3000, PREVIEW_PORT = 8080, RCT_METRO_PORT = 8081} = process.env;
+// HOST opens the API and Metro to a phone on the network. The mailbox stays on loopback.
+const {HOST = '127.0.0.1', PORT = 3000, PREVIEW_PORT = 8080, RCT_METRO_PORT = 8081} = process.env;
 
 function printSignInCode(email) {
   const code = extractSignInCode(email);
@@ -27,14 +28,7 @@ function printSignInCode(email) {
 
 function startMetro() {
   const cliPath = createRequire(import.meta.url).resolve('react-native/cli.js');
-  const cliArguments = [
-    'start',
-    '--host',
-    '127.0.0.1',
-    '--port',
-    RCT_METRO_PORT,
-    '--no-interactive',
-  ];
+  const cliArguments = ['start', '--host', HOST, '--port', RCT_METRO_PORT, '--no-interactive'];
   const metro = spawn(process.execPath, [cliPath, ...cliArguments], {
     cwd: new URL('../mobile', import.meta.url),
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -49,7 +43,7 @@ Otterlane is running. Press Ctrl-C to stop it.
   Preview  ${previewUrl}
   Mailbox  ${previewUrl}/mailbox
   API      ${apiUrl}
-  Metro    http://127.0.0.1:${RCT_METRO_PORT}
+  Metro    http://${HOST}:${RCT_METRO_PORT}
 
 Test logins. Each sign-in code appears here and in the mailbox.
 
@@ -65,7 +59,7 @@ async function runDevEnvironment() {
   }
   const databaseUrl = await prepareDatabase(DATABASE_NAME);
   const mailer = createFakeMailer({onSend: printSignInCode});
-  const config = {port: Number(PORT), publicUrl: `http://127.0.0.1:${PORT}`};
+  const config = {host: HOST, port: Number(PORT), publicUrl: `http://127.0.0.1:${PORT}`};
   const dependencies = createDevDependencies({databaseUrl, clock: systemClock, mailer, config});
   if (!(await findUserByEmail(dependencies.databasePool, TEST_LOGINS.owner))) {
     console.log('Creating the demo school...');

@@ -31,7 +31,7 @@ export function RevenueCard({report, isCurrentWeek}) {
         cents={report.collectedCents}
         variant="display"
       />
-      <Row isWrapping style={styles.amounts}>
+      <Row gap={28} isWrapping>
         <Amount label={t('invoiced')} cents={report.invoicedCents} variant="rowTitle" />
         <Amount label={t('discounts')} cents={report.discountCents} variant="rowTitle" />
       </Row>
@@ -41,5 +41,4 @@ export function RevenueCard({report, isCurrentWeek}) {
 
 const useStyles = createStylesHook(colors => ({
   card: {padding: 20, borderRadius: 16, backgroundColor: colors.primary, overflow: 'hidden'},
-  amounts: {columnGap: 32},
 }));
