@@ -1,11 +1,19 @@
+import {PAGE_MARGIN, PAGE_SIZE} from '@otterlane/domain/invoiceLayout';
 import {moveFile, writeFile} from 'react-native-fs';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 
 import {prepareExportFile} from './exportFiles';
 
-// A4, in points. The library's defaults are US Letter and, on iOS, beige paper without backgrounds.
-const PDF_OPTIONS = {width: 595, height: 842, bgColor: '#FFFFFF', shouldPrintBackgrounds: true};
+const PDF_OPTIONS = {
+  ...PAGE_SIZE,
+  // Android only: the base of the HTML's font URLs. On iOS the base is the app bundle.
+  baseURL: 'file:///android_asset/fonts/',
+  // iOS only: its defaults are a 10-point margin and beige paper without CSS backgrounds.
+  padding: PAGE_MARGIN,
+  bgColor: '#FFFFFF',
+  shouldPrintBackgrounds: true,
+};
 
 async function openShareSheet(content) {
   await Share.open({...content, failOnCancel: false});
