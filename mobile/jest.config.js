@@ -1,5 +1,8 @@
 const preset = require('@react-native/jest-preset');
 
+// Babel inlines this variable, and the tests must not depend on a developer's own value.
+delete process.env.OTTERLANE_API_URL;
+
 // Packages that are published as untranspiled source or as ES modules only.
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
