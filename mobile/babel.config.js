@@ -28,8 +28,6 @@ module.exports = function createBabelConfig(api) {
       [inlineApiUrl, {apiUrl}],
       // zod uses `export * as`.
       '@babel/plugin-transform-export-namespace-from',
-      // Bundles only the Paper components that the app imports.
-      ...(api.env('production') ? ['react-native-paper/babel'] : []),
       // The worklets plugin must be last.
       'react-native-worklets/plugin',
     ],
