@@ -1,6 +1,8 @@
 // Browser stand-ins for the device services that mobile/src/services/ServicesContext.js describes.
+import {openNotice} from '../../mobile/src/notifications/openNotice';
 import {previewFilePicker, previewPhotoLibrary, previewSharing} from './previewFiles';
 import {PreviewDateTimePicker} from './PreviewDateTimePicker';
+import {createPreviewNotifications, previewBackgroundFetch} from './previewNotifications';
 
 const TOKEN_KEY = 'token';
 
@@ -40,6 +42,8 @@ export const previewServices = {
   },
   network,
   links,
+  localNotifications: createPreviewNotifications(openNotice),
+  backgroundFetch: previewBackgroundFetch,
   systemAppearance: {
     applyAppearance(appearance) {
       document.documentElement.style.colorScheme =

@@ -3,6 +3,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {SheetHost} from '../components/sheets/SheetHost';
 import {ToastHost} from '../components/ToastHost';
 import {useAppLinks} from '../src/hooks/useAppLinks';
+import {useSync} from '../src/hooks/useSync';
 import {useWorkspace} from '../src/hooks/useWorkspace';
 import {useAuthStore} from '../src/stores/authStore';
 import {PARENT_WORKSPACE_ID} from '../src/stores/preferencesStore';
@@ -63,6 +64,7 @@ function WorkspaceNavigator() {
 export function AppNavigator() {
   const isSignedIn = useAuthStore(state => state.token !== null);
   useAppLinks();
+  useSync(isSignedIn);
 
   return isSignedIn ? (
     <WorkspaceProvider>

@@ -13,8 +13,6 @@ import {
   usePreferencesStore,
 } from '../src/stores/preferencesStore';
 
-const ACCOUNT_REFRESH_MS = 30 * 1000;
-
 function resolveWorkspaceId({memberships, children}, preferredId) {
   const isMember = memberships.some(membership => membership.businessId === preferredId);
   if (isMember || preferredId === PARENT_WORKSPACE_ID) {
@@ -55,7 +53,7 @@ function LoadedWorkspaceProvider({account, children}) {
 }
 
 export function WorkspaceProvider({children}) {
-  const accountQuery = useQuery({...ACCOUNT_QUERY, refetchInterval: ACCOUNT_REFRESH_MS});
+  const accountQuery = useQuery(ACCOUNT_QUERY);
   return accountQuery.data ? (
     <LoadedWorkspaceProvider account={accountQuery.data}>{children}</LoadedWorkspaceProvider>
   ) : (

@@ -8,6 +8,7 @@ import {GroupHeading} from '../../components/GroupHeading';
 import {PagedList} from '../../components/layout/PagedList';
 import {TopBarAction} from '../../components/layout/TopBarAction';
 import {InboxRow} from '../../components/notifications/InboxRow';
+import {NotificationPrompt} from '../../components/notifications/NotificationPrompt';
 import {INBOX_QUERY, markNotificationsRead, UNREAD_COUNT_QUERY} from '../../src/api/notifications';
 import {useApiQuery, usePagedQuery} from '../../src/hooks/useApiQuery';
 import {useSave} from '../../src/hooks/useSave';
@@ -43,6 +44,7 @@ export function InboxScreen() {
       <PagedList
         query={inboxQuery}
         items={insertDayHeadings(inboxQuery.data ?? [], timezone)}
+        header={<NotificationPrompt />}
         renderItem={item =>
           item.isHeading ? <DayHeading date={item.id} /> : <InboxRow notification={item} />
         }

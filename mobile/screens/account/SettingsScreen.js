@@ -6,6 +6,7 @@ import {GroupHeading} from '../../components/GroupHeading';
 import {Hero} from '../../components/Hero';
 import {Column} from '../../components/layout/Flex';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
+import {NotificationSettingsGroup} from '../../components/notifications/NotificationSettingsGroup';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useSignOut} from '../../src/hooks/useSignOut';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
@@ -23,6 +24,7 @@ export function SettingsScreen({navigation}) {
   return (
     <ScrollScreen>
       <Hero name={user.name} detail={user.email} />
+      <NotificationSettingsGroup />
       <Column gap={8}>
         <GroupHeading title={t('appearance.title')} />
         <SegmentedControl

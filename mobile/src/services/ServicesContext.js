@@ -9,6 +9,11 @@ import {createContext, useContext} from 'react';
  * - storage: getItem(key), setItem(key, text), removeItem(key)
  * - network: subscribe(isOnline => {}), which also reports the current state
  * - links: subscribe(url => {}), which also reports the link that opened the app
+ * - localNotifications: hasPermission(), requestPermission(), openSettings(),
+ *   displayNotice(id, notice), scheduleNotice(id, notice, instant), listScheduledIds(),
+ *   cancelScheduledNotice(id), cancelAllNotices(); a notice is {payload, notificationId?}, and
+ *   the entry point passes a pressed one to openNotice
+ * - backgroundFetch: scheduleTask(task), which runs `task` periodically in the background
  * - systemAppearance: applyAppearance('system' | 'light' | 'dark')
  * - clipboard: copyText(text)
  * - sharing: shareText(text), shareTextFile({fileName, mimeType, text}), sharePdf({fileName, html});

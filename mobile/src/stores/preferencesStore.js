@@ -4,7 +4,11 @@ import {createJSONStorage, persist} from 'zustand/middleware';
 /** The workspace of all of a user's children. Every other workspace id is a business id. */
 export const PARENT_WORKSPACE_ID = 'PARENT';
 
-const DEFAULT_PREFERENCES = {appearance: 'system', workspaceId: null};
+const DEFAULT_PREFERENCES = {
+  appearance: 'system',
+  workspaceId: null,
+  notificationPromptStatus: 'pending',
+};
 
 let deviceStorage;
 
@@ -28,6 +32,11 @@ export function loadPreferences(storage) {
 
 export function selectWorkspace(workspaceId) {
   usePreferencesStore.setState({workspaceId});
+}
+
+/** `requested` once the system has asked for the permission, or `dismissed` if it was put off. */
+export function setNotificationPromptStatus(notificationPromptStatus) {
+  usePreferencesStore.setState({notificationPromptStatus});
 }
 
 export function selectAppearance(appearance) {

@@ -1,5 +1,6 @@
 import {TextInput} from 'react-native';
 
+import {createFakeLocalNotifications} from './createFakeLocalNotifications';
 import {server} from './server';
 
 function createFakeStorage() {
@@ -53,6 +54,8 @@ export function createFakeServices(token) {
     storage: createFakeStorage(),
     network: createFakeSubscription(true),
     links: createFakeSubscription(),
+    localNotifications: createFakeLocalNotifications(),
+    backgroundFetch: {scheduleTask: jest.fn()},
     systemAppearance: {applyAppearance: jest.fn()},
     clipboard: {copyText: jest.fn()},
     sharing: {shareText: jest.fn(), shareTextFile: jest.fn(), sharePdf: jest.fn()},
