@@ -22,7 +22,7 @@ export function InboxRow({notification}) {
     <Card
       aria-label={t(isUnread ? 'inbox.unreadRow' : 'inbox.row', {notice: payload, time})}
       style={[styles.row, isUnread && styles.unreadRow]}
-      onPress={() => openNotice({notificationId: id, payload})}
+      onPress={() => openNotice({notificationId: id, type, payload})}
     >
       {isUnread && <View style={styles.unreadBar} />}
       <IconTile {...getNoticeAppearance(type)} size={40} />

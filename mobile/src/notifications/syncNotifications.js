@@ -38,12 +38,13 @@ async function applySnapshot({storage, localNotifications}, snapshot) {
     await localNotifications.cancelScheduledNotice(id);
   }
   for (const {id, payload, remindAt} of plan.remindersToSchedule) {
-    await localNotifications.scheduleNotice(id, {payload}, remindAt);
+    await localNotifications.scheduleNotice(id, {type: 'REMINDER', payload}, remindAt);
   }
   // Saved before displaying, so that an interrupted sync repeats nothing.
   await storage.setItem(STATE_STORAGE_KEY, JSON.stringify(plan.nextState));
-  for (const {id, payload} of plan.notificationsToDisplay) {
-    await localNotifications.displayNotice(payload.reminderId ?? id, {notificationId: id, payload});
+  for (const {id, type, payload} of plan.notificationsToDisplay) {
+    const notice = {notificationId: id, type, payload};
+    await localNotifications.displayNotice(payload.reminderId ?? id, notice);
   }
 }
 

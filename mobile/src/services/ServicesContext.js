@@ -11,8 +11,8 @@ import {createContext, useContext} from 'react';
  * - links: subscribe(url => {}), which also reports the link that opened the app
  * - localNotifications: hasPermission(), requestPermission(), openSettings(),
  *   displayNotice(id, notice), scheduleNotice(id, notice, instant), listScheduledIds(),
- *   cancelScheduledNotice(id), cancelAllNotices(); a notice is {payload, notificationId?}, and
- *   the entry point passes a pressed one to openNotice
+ *   cancelScheduledNotice(id), cancelAllNotices(); a notice is {type, payload, notificationId?},
+ *   and the entry point passes a pressed one to openNotice
  * - backgroundFetch: scheduleTask(task), which runs `task` periodically in the background
  * - systemAppearance: applyAppearance('system' | 'light' | 'dark')
  * - clipboard: copyText(text)

@@ -1,6 +1,6 @@
 /**
  * `displayedNotices` lists what the user has been shown, and `scheduledNotices` maps an id to
- * `{notice, instant}`. `fireDueNotices` does what the system does when their time comes.
+ * `{notice, instant}`.
  */
 export function createFakeLocalNotifications() {
   const displayedNotices = [];
@@ -23,14 +23,6 @@ export function createFakeLocalNotifications() {
     async cancelAllNotices() {
       displayedNotices.length = 0;
       scheduledNotices.clear();
-    },
-    fireDueNotices() {
-      for (const [id, {notice, instant}] of scheduledNotices) {
-        if (Date.parse(instant) <= Date.now()) {
-          scheduledNotices.delete(id);
-          displayedNotices.push(notice);
-        }
-      }
     },
   };
 }
