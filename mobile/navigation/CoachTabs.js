@@ -11,6 +11,12 @@ const COACH_TABS = [
     icon: 'account-multiple-outline',
     permission: 'viewStudents',
   },
+  {
+    screenName: 'Invoices',
+    labelKey: 'tabs.invoices',
+    icon: 'receipt-text-outline',
+    permission: 'manageInvoices',
+  },
   {screenName: 'More', labelKey: 'tabs.more', icon: 'dots-horizontal-circle-outline'},
 ];
 

@@ -2,7 +2,6 @@ import {formatDate} from '@otterlane/domain/dateFormats';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {AppText} from '../AppText';
 import {DetailGroup, DetailItem} from '../DetailGroup';
 import {Column} from '../layout/Flex';
@@ -12,10 +11,10 @@ function isExpired({expiresOn}, today) {
   return expiresOn !== null && expiresOn < today;
 }
 
-function PackageItem({creditPackage, onPress}) {
+function PackageItem({creditPackage, today, onPress}) {
   const {t} = useTranslation('students');
   const {lessonsBought, lessonsUsed, purchasedOn, expiresOn} = creditPackage;
-  const hasExpired = isExpired(creditPackage, useWorkspace().today);
+  const hasExpired = isExpired(creditPackage, today);
   const counts = {lessonsBought, lessonsUsed, lessonsLeft: lessonsBought - lessonsUsed};
   const usage = t('package.usage', {...counts, date: formatDate(purchasedOn)});
   const expiryKey = hasExpired ? 'package.expired' : 'package.expires';
@@ -40,9 +39,8 @@ function PackageItem({creditPackage, onPress}) {
 }
 
 /** Lists the packages that have lessons left, and the others on request. */
-export function PackageGroup({packages, onSelect}) {
+export function PackageGroup({packages, today, onSelect}) {
   const {t} = useTranslation('students');
-  const {today} = useWorkspace();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCurrent = item => item.lessonsUsed < item.lessonsBought && !isExpired(item, today);
   const currentPackages = packages.filter(isCurrent);
@@ -56,6 +54,7 @@ export function PackageGroup({packages, onSelect}) {
         <PackageItem
           key={creditPackage.id}
           creditPackage={creditPackage}
+          today={today}
           onPress={onSelect && (() => onSelect(creditPackage))}
         />
       ))}

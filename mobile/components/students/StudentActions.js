@@ -36,6 +36,7 @@ export function StudentActions({student}) {
         <DetailItem
           icon="archive-arrow-up-outline"
           title={t('restore.action')}
+          requiresNetwork
           isDisabled={restore.isPending}
           onPress={() => restore.submit(student.id)}
         />
@@ -44,6 +45,7 @@ export function StudentActions({student}) {
           icon="archive-outline"
           tone="error"
           title={t('archive.action')}
+          requiresNetwork
           isDisabled={archive.isPending}
           onPress={confirmArchive}
         />

@@ -6,12 +6,14 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {ToggleField} from '../../components/form/ToggleField';
 import {GroupHeading} from '../../components/GroupHeading';
+import {ReissueSheet} from '../../components/invoices/ReissueSheet';
 import {QueryState} from '../../components/layout/QueryState';
 import {getBusinessQuery, updateBusiness} from '../../src/api/businesses';
 import {useApiQuery} from '../../src/hooks/useApiQuery';
 import {useSave} from '../../src/hooks/useSave';
 import {useEditForm} from '../../src/hooks/useSchemaForm';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {openSheet} from '../../src/stores/sheetStore';
 
 function BusinessSettingsForm({business, navigation}) {
   const {t} = useTranslation('business');
@@ -20,7 +22,12 @@ function BusinessSettingsForm({business, navigation}) {
     form,
     request: (changes, options) => updateBusiness(business.id, changes, options),
     successMessage: t('settings.saved'),
-    onSuccess: navigation.goBack,
+    onSuccess: ({reissuableCount}) => {
+      navigation.goBack();
+      if (reissuableCount > 0) {
+        openSheet(ReissueSheet, {count: reissuableCount});
+      }
+    },
   });
   return (
     <FormScreen form={form} save={save} submitLabel={t('save')}>

@@ -1,10 +1,9 @@
 import {formatDateAs} from '@otterlane/domain/dateFormats';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
 import {Callout} from '../../../components/Callout';
 import {Hero} from '../../../components/Hero';
+import {StudentBillingGroups} from '../../../components/invoices/StudentBillingGroups';
 import {QueryState} from '../../../components/layout/QueryState';
 import {ScrollScreen} from '../../../components/layout/ScrollScreen';
 import {UpcomingLessonItem} from '../../../components/lessons/UpcomingLessonItem';
@@ -15,6 +14,7 @@ import {CreditHistoryItem} from '../../../components/students/CreditHistoryItem'
 import {PackageGroup} from '../../../components/students/PackageGroup';
 import {ParentGroup} from '../../../components/students/ParentGroup';
 import {StudentActions} from '../../../components/students/StudentActions';
+import {StudentButtons} from '../../../components/students/StudentButtons';
 import {getUpcomingSessionsQuery} from '../../../src/api/sessions';
 import {getCreditHistoryQuery, getStudentQuery} from '../../../src/api/students';
 import {useApiQuery, usePagedQuery} from '../../../src/hooks/useApiQuery';
@@ -68,30 +68,10 @@ export function StudentScreen({navigation, route}) {
       {student => (
         <ScrollScreen>
           <StudentSummary student={student} />
-          {!student.archived && (canEdit || hasPermission('manageSchedule')) && (
-            <ButtonRow>
-              {canEdit && (
-                <Button
-                  label={t('package.add')}
-                  icon="plus"
-                  variant="tinted"
-                  isCompact
-                  onPress={() => openScreen('AddPackage')}
-                />
-              )}
-              {hasPermission('manageSchedule') && (
-                <Button
-                  label={t('lessons.add')}
-                  icon="calendar-plus-outline"
-                  variant="tinted"
-                  isCompact
-                  onPress={() => openScreen('ScheduleBuilder')}
-                />
-              )}
-            </ButtonRow>
-          )}
+          {!student.archived && <StudentButtons studentId={studentId} />}
           <PackageGroup
             packages={student.packages}
+            today={today}
             onSelect={canEdit && (({id}) => openScreen('CorrectPackage', {packageId: id}))}
           />
           <PreviewGroup
@@ -110,6 +90,7 @@ export function StudentScreen({navigation, route}) {
             emptyMessage={t('history.empty')}
             onSeeAll={() => openScreen('CreditHistory')}
           />
+          {hasPermission('manageInvoices') && <StudentBillingGroups student={student} />}
           <ParentGroup student={student} />
           {canEdit && <StudentActions student={student} />}
         </ScrollScreen>

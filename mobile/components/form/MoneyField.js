@@ -1,0 +1,50 @@
+import {formatDecimalAmount, parseCents} from '@otterlane/domain/money';
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {FieldFrame} from './FieldFrame';
+import {TextBox} from './TextBox';
+
+// Text that is not an amount stays as typed, so that the schema reports it.
+function parseAmount(text) {
+  return text.trim() === '' ? null : (parseCents(text) ?? text);
+}
+
+function formatAmount(value) {
+  return typeof value === 'number' ? formatDecimalAmount(value) : (value ?? '');
+}
+
+/** Dollars on screen. The value is cents, or null when empty. */
+export function MoneyField({name, label, hint, ...props}) {
+  const {t} = useTranslation('invoices');
+  const {field, fieldState} = useController({name});
+  const [typedText, setTypedText] = useState('');
+  const isMalformed = fieldState.invalid && typeof field.value === 'string';
+
+  function changeText(text) {
+    setTypedText(text);
+    field.onChange(parseAmount(text));
+  }
+
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={isMalformed ? {message: t('validation.AMOUNT')} : fieldState.error}
+    >
+      <TextBox
+        ref={field.ref}
+        aria-label={label}
+        icon="currency-usd"
+        inputMode="decimal"
+        placeholder={formatDecimalAmount(0)}
+        value={parseAmount(typedText) === field.value ? typedText : formatAmount(field.value)}
+        onChangeText={changeText}
+        onBlur={field.onBlur}
+        hasError={fieldState.invalid}
+        {...props}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,68 @@
+import {formatMoney} from '@otterlane/domain/money';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {useRenewPackages} from '../../src/hooks/useRenewPackages';
+import {createStylesHook, LIST_GUTTER} from '../../src/theme';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
+import {Column} from '../layout/Flex';
+import {ProgressBar} from '../ProgressBar';
+import {confirmAction} from '../sheets/confirmAction';
+
+function formatSum(previews, field) {
+  return formatMoney(previews.reduce((sum, {invoice}) => sum + invoice[field], 0));
+}
+
+/** Sums up the selected `previews`, and sends them with progress. */
+export function RenewalFooter({previews, offerId, isListIncomplete}) {
+  const {t} = useTranslation('sales');
+  const navigation = useNavigation();
+  // The user can leave the screen while the batch runs.
+  const renew = useRenewPackages({onAllSent: () => navigation.isFocused() && navigation.goBack()});
+  const {progress} = renew;
+  const values = {
+    count: previews.length,
+    total: formatSum(previews, 'totalCents'),
+    discounts: formatSum(previews, 'discountCents'),
+  };
+  const statusText = progress ? t('batch.progress', progress) : t('batch.total', values);
+
+  async function confirmSending() {
+    const question = {
+      title: t('batch.confirm.title', values),
+      message: t('batch.confirm.message', values),
+      confirmLabel: t('batch.confirm.submit'),
+    };
+    if (await confirmAction(question)) {
+      renew.submit({previews, offerId});
+    }
+  }
+
+  return (
+    <Column gap={8} style={useStyles().footer}>
+      <AppText variant="detail" tone="secondaryText" isCentered aria-live="polite">
+        {statusText}
+      </AppText>
+      {progress && (
+        <ProgressBar label={statusText} value={progress.doneCount} maximum={progress.totalCount} />
+      )}
+      <Button
+        label={t('batch.submit', values)}
+        requiresNetwork
+        isLoading={renew.isPending}
+        isDisabled={previews.length === 0 || isListIncomplete}
+        onPress={confirmSending}
+      />
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  footer: {
+    paddingHorizontal: LIST_GUTTER,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
