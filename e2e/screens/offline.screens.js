@@ -24,7 +24,9 @@ test('working offline', async ({app, network, demo, capture}) => {
   await app.tapButton('Back');
   await app.tapButton('Previous week');
   await capture('offline-not-cached');
+});
 
+test('pending marks', async ({app, network, demo, capture}) => {
   await markLessonsOffline({app, network, demo});
   await capture('offline-pending');
   await app.openTab('More');
