@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {AppText} from '../AppText';
@@ -13,7 +13,9 @@ import {StatusChip} from '../StatusChip';
 function IconLabel({icon, text}) {
   return (
     <Row gap={4} style={styles.iconLabel}>
-      <Icon name={icon} size={15} />
+      <View style={styles.icon}>
+        <Icon name={icon} size={15} />
+      </View>
       <AppText variant="detail" tone="secondaryText">
         {text}
       </AppText>
@@ -23,7 +25,7 @@ function IconLabel({icon, text}) {
 
 function WrappingLine({children}) {
   return (
-    <Row isWrapping style={styles.line}>
+    <Row gap={5} isWrapping>
       {children}
     </Row>
   );
@@ -98,6 +100,6 @@ export function BookingDetails({booking}) {
 }
 
 const styles = StyleSheet.create({
-  line: {rowGap: 3, columnGap: 8},
-  iconLabel: {flexShrink: 1},
+  iconLabel: {flexShrink: 1, alignItems: 'flex-start', paddingRight: 3},
+  icon: {paddingTop: 2},
 });

@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import {canChangeAbsence} from '../../src/family/bookings';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
-import {Column, Row} from '../layout/Flex';
+import {Column} from '../layout/Flex';
 import {BookingDateTile} from './BookingDateTile';
 import {BookingDetails} from './BookingDetails';
 import {openAbsenceSheet} from './openAbsenceSheet';
@@ -20,29 +20,25 @@ export const BookingRow = memo(function BookingRow({booking, hasChildName}) {
       onPress={canChangeAbsence(booking) ? () => openAbsenceSheet(booking) : undefined}
       style={styles.row}
     >
-      <BookingDateTile booking={booking} />
-      <Column gap={4} isFilling>
-        <Column>
-          {hasChildName && (
-            <AppText variant="detailStrong" tone="primary" numberOfLines={1}>
-              {studentName}
-            </AppText>
-          )}
-          <Row isWrapping style={styles.timeLine}>
-            <AppText
-              variant="rowTitle"
-              tone={isCancelled ? 'secondaryText' : 'text'}
-              isStruck={isCancelled}
-            >
-              {formatInstant(startsAt, timezone)}
-            </AppText>
-            {!isCancelled && (
-              <AppText variant="caption" tone="secondaryText">
-                {t('minuteCount', {count: durationMin})}
-              </AppText>
-            )}
-          </Row>
-        </Column>
+      <Column gap={4}>
+        <BookingDateTile booking={booking} />
+        <AppText variant="caption" tone="secondaryText" isCentered>
+          {t('minuteCount', {count: durationMin})}
+        </AppText>
+      </Column>
+      <Column gap={4} isFilling style={styles.details}>
+        {hasChildName && (
+          <AppText variant="detailStrong" tone="primary" numberOfLines={1}>
+            {studentName}
+          </AppText>
+        )}
+        <AppText
+          variant="rowTitle"
+          tone={isCancelled ? 'secondaryText' : 'text'}
+          isStruck={isCancelled}
+        >
+          {formatInstant(startsAt, timezone)}
+        </AppText>
         <BookingDetails booking={booking} />
       </Column>
     </Card>
@@ -51,5 +47,5 @@ export const BookingRow = memo(function BookingRow({booking, hasChildName}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', borderRadius: 14},
-  timeLine: {justifyContent: 'space-between', rowGap: 0},
+  details: {justifyContent: 'center'},
 });

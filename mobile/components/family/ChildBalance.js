@@ -42,7 +42,7 @@ export function ChildBalance({child, hasMeter = true}) {
   const isSufficient = tone === 'success';
   return (
     <Column gap={8}>
-      <Row isWrapping style={styles.summary}>
+      <Row gap={4} isWrapping style={styles.summary}>
         <AppText variant="rowTitle" tone={isSufficient ? 'text' : tone}>
           {owedLessons > 0
             ? t('balance.owed', {count: owedLessons})
@@ -66,4 +66,4 @@ export function ChildBalance({child, hasMeter = true}) {
   );
 }
 
-const styles = StyleSheet.create({summary: {justifyContent: 'space-between', rowGap: 0}});
+const styles = StyleSheet.create({summary: {justifyContent: 'space-between'}});

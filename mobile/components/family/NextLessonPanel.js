@@ -9,7 +9,7 @@ import {Column, Row} from '../layout/Flex';
 import {BookingDateTile} from './BookingDateTile';
 import {BookingDetails} from './BookingDetails';
 
-const TILE_SIZE = 56;
+const TILE_SIZE = 52;
 
 /** `booking` is undefined when the child has no upcoming lesson. */
 export function NextLessonPanel({child, booking}) {
@@ -36,7 +36,7 @@ export function NextLessonPanel({child, booking}) {
           <AppText variant="detailStrong" tone="primary">
             {t('home.nextLesson', {day: describeBookingDay(booking)})}
           </AppText>
-          <AppText variant="headline">{formatTimeRange(booking, booking.timezone)}</AppText>
+          <AppText variant="title">{formatTimeRange(booking, booking.timezone)}</AppText>
         </Column>
         <BookingDetails booking={booking} />
       </Column>
