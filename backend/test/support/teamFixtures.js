@@ -5,6 +5,7 @@ import {
   createSchool,
   createSeries,
   createSession,
+  createStudent,
   listSessions,
 } from './fixtures.js';
 
@@ -65,4 +66,18 @@ export function createTimeOff(school, coach, fields) {
 
 export async function listSessionCoachNames(school, dateRange) {
   return (await listSessions(school, dateRange)).map(session => session.coachName);
+}
+
+/** Adds `Coach 01` and onwards, each with one session on Monday 1 March 2027. */
+export function createLargeTeam(school, coachCount) {
+  const numbers = Array.from({length: coachCount}, (unused, index) =>
+    `${index + 1}`.padStart(2, '0'),
+  );
+  return Promise.all(
+    numbers.map(async number => {
+      const coach = await createCoach(school, {name: `Coach ${number}`});
+      const student = await createStudent(school, {name: `Student ${number}`});
+      await createCoachSession(school, coach, [student], '16:00');
+    }),
+  );
 }

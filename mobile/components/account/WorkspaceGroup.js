@@ -6,6 +6,7 @@ import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {PARENT_WORKSPACE_ID, selectWorkspace} from '../../src/stores/preferencesStore';
 import {DetailGroup, DetailItem} from '../DetailGroup';
 import {Icon} from '../Icon';
+import {LeaveBusinessItem} from '../team/LeaveBusinessItem';
 
 function WorkspaceItem({id, ...props}) {
   const isSelected = useWorkspace().workspaceId === id;
@@ -24,7 +25,9 @@ function WorkspaceItem({id, ...props}) {
 export function WorkspaceGroup() {
   const {t} = useTranslation('account');
   const navigation = useNavigation();
-  const {memberships, children} = useWorkspace().account;
+  const {account, membership} = useWorkspace();
+  const {memberships, children} = account;
+  const canLeave = membership?.role === 'COACH' && membership.status === 'ACTIVE';
   return (
     <DetailGroup title={t('workspaces.title')}>
       {memberships.map(({business, role, status}) => (
@@ -49,6 +52,7 @@ export function WorkspaceGroup() {
         title={t('workspaces.add')}
         onPress={() => navigation.navigate('BusinessSetup')}
       />
+      {canLeave && <LeaveBusinessItem business={membership.business} />}
     </DetailGroup>
   );
 }

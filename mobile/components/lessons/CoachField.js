@@ -1,25 +1,62 @@
-import {useController} from 'react-hook-form';
+import {formatInstant} from '@otterlane/domain/dateFormats';
+import {createInstant} from '@otterlane/domain/dates';
+import {coachAvailabilitySchema} from '@otterlane/domain/schemas/assignment';
+import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {getPlanAvailabilityQuery} from '../../src/api/assignment';
 import {getCoachesQuery} from '../../src/api/team';
 import {useApiQuery} from '../../src/hooks/useApiQuery';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {openSheet} from '../../src/stores/sheetStore';
 import {FieldFrame} from '../form/FieldFrame';
 import {SelectBox} from '../form/SelectBox';
-import {chooseOption} from '../sheets/chooseOption';
-import {createCoachOption} from './CoachFilterChip';
+import {CoachPickerSheet} from '../team/CoachPicker';
 
-export function CoachField() {
+/**
+ * Picks a coach by their availability for `plannedSessions`, which come from the form's preview.
+ * Without them, it uses the form's start. `session` is the stored session that the form moves.
+ */
+export function CoachField({session, plannedSessions}) {
   const {t} = useTranslation('lessons');
+  const {business} = useWorkspace();
+  const form = useFormContext();
   const {field, fieldState} = useController({name: 'coachMembershipId'});
-  const coaches = useApiQuery(getCoachesQuery(useWorkspace().business.id)).data?.items ?? [];
+  const coaches = useApiQuery(getCoachesQuery(business.id)).data?.items ?? [];
   const label = t('fields.coach');
 
+  function parseAvailabilityInput() {
+    const {startDate, startTime, durationMin, location, studentIds} = form.getValues();
+    const firstSession = {
+      id: session?.id,
+      startsAt: createInstant(startDate, startTime, business.timezone),
+    };
+    const sessions = plannedSessions?.length > 0 ? plannedSessions : [firstSession];
+    return coachAvailabilitySchema.safeParse({
+      sessions: sessions.map(plannedSession => ({...plannedSession, durationMin})),
+      location,
+      studentIds: studentIds ?? session.studentIds,
+    }).data;
+  }
+
   async function chooseCoach() {
-    const options = coaches.map(createCoachOption);
-    field.onChange(
-      (await chooseOption({title: label, options, selectedValue: field.value})) ?? field.value,
-    );
+    const input = parseAvailabilityInput();
+    if (!input) {
+      form.trigger(undefined, {shouldFocus: true});
+      return;
+    }
+    const coachMembershipId = await openSheet(CoachPickerSheet, {
+      title: t('team:picker.title'),
+      message: t('team:picker.message', {
+        count: input.sessions.length,
+        time: formatInstant(input.sessions[0].startsAt, business.timezone),
+      }),
+      queryDefinition: getPlanAvailabilityQuery(business.id, input),
+      selectedId: field.value,
+    });
+    if (coachMembershipId) {
+      field.onChange(coachMembershipId);
+    }
   }
 
   return (

@@ -3,44 +3,37 @@ import {useTranslation} from 'react-i18next';
 import {getCoachesQuery} from '../../src/api/team';
 import {useApiQuery} from '../../src/hooks/useApiQuery';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
-import {Avatar} from '../Avatar';
+import {openSheet} from '../../src/stores/sheetStore';
 import {ChoiceChip} from '../ChoiceChips';
-import {chooseOption} from '../sheets/chooseOption';
+import {CoachWorkloadSheet} from '../team/CoachWorkloadSheet';
 
-export function createCoachOption({id, name, colorIndex}) {
-  return {
-    value: id,
-    label: name,
-    leading: <Avatar name={name} colorIndex={colorIndex} size={32} />,
-  };
-}
-
-/** A null `coachMembershipId` means all coaches. */
-export function CoachFilterChip({coachMembershipId, onChange}) {
+/**
+ * A null `coachMembershipId` means all coaches. The list shows each coach's sessions in
+ * `dateRange`, by default today.
+ */
+export function CoachFilterChip({coachMembershipId, dateRange, onChange}) {
   const {t} = useTranslation('lessons');
-  const coaches = useApiQuery(getCoachesQuery(useWorkspace().business.id)).data?.items ?? [];
-  const options = [
-    {value: null, label: t('calendar.allCoaches'), icon: 'account-group-outline'},
-    ...coaches.map(createCoachOption),
-  ];
+  const {business, today} = useWorkspace();
+  const coaches = useApiQuery(getCoachesQuery(business.id)).data?.items ?? [];
+  const coachName =
+    coaches.find(coach => coach.id === coachMembershipId)?.name ?? t('fields.coach');
 
   async function chooseCoach() {
-    const value = await chooseOption({
+    const selectedId = await openSheet(CoachWorkloadSheet, {
       title: t('calendar.filterTitle'),
-      options,
-      selectedValue: coachMembershipId,
+      dateRange: dateRange ?? {from: today, to: today},
+      selectedId: coachMembershipId,
+      nullOption: {title: t('calendar.allCoaches'), icon: 'account-group-outline'},
     });
-    if (value !== undefined) {
-      onChange(value);
+    if (selectedId !== undefined) {
+      onChange(selectedId);
     }
   }
 
-  const label =
-    options.find(option => option.value === coachMembershipId)?.label ?? t('fields.coach');
   return (
     <ChoiceChip
       role="button"
-      label={label}
+      label={coachMembershipId === null ? t('calendar.allCoaches') : coachName}
       trailingIcon="chevron-down"
       isSelected={coachMembershipId !== null}
       onPress={chooseCoach}

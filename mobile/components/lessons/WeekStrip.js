@@ -6,12 +6,20 @@ import {View} from 'react-native';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {createStylesHook, getAccentColor, useAppTheme} from '../../src/theme';
 import {AppText} from '../AppText';
+import {Icon} from '../Icon';
 import {Row} from '../layout/Flex';
 import {Touchable} from '../Touchable';
 
 const MAX_DOT_COUNT = 3;
 
-function DayButton({date, sessionCount = 0, coachColorIndexes, isSelected, onPress}) {
+function DayButton({
+  date,
+  sessionCount = 0,
+  uncoveredCount = 0,
+  coachColorIndexes,
+  isSelected,
+  onPress,
+}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useAppTheme();
@@ -19,9 +27,14 @@ function DayButton({date, sessionCount = 0, coachColorIndexes, isSelected, onPre
   const dotColors = Array.from({length: Math.min(sessionCount, MAX_DOT_COUNT)}, (unused, index) =>
     getAccentColor(colors, coachColorIndexes[index] ?? coachColorIndexes[0]),
   );
+  const labelParts = [
+    formatDay(date),
+    t('lessonCount', {count: sessionCount}),
+    uncoveredCount > 0 && t('team:uncoveredCount', {count: uncoveredCount}),
+  ];
   return (
     <Touchable
-      aria-label={`${formatDay(date)}, ${t('lessonCount', {count: sessionCount})}`}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.day}
@@ -39,6 +52,11 @@ function DayButton({date, sessionCount = 0, coachColorIndexes, isSelected, onPre
         >
           {formatDateAs(date, 'D')}
         </AppText>
+        {uncoveredCount > 0 && (
+          <View style={styles.badge}>
+            <Icon name="alert-circle" tone="error" size={16} />
+          </View>
+        )}
       </View>
       <Row gap={3} style={styles.dots}>
         {dotColors.map((backgroundColor, index) => (
@@ -80,6 +98,7 @@ const useStyles = createStylesHook(colors => ({
   },
   todayCircle: {borderColor: colors.primary},
   selectedCircle: {borderColor: colors.primary, backgroundColor: colors.primary},
+  badge: {position: 'absolute', top: -5, right: -8, borderRadius: 8, backgroundColor: colors.card},
   dots: {height: 5},
   dot: {width: 5, height: 5, borderRadius: 3},
 }));

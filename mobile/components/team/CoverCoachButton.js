@@ -1,3 +1,18 @@
+import {useTranslation} from 'react-i18next';
+
+import {useAddTimeOff} from '../../src/hooks/useAddTimeOff';
+import {Button} from '../Button';
+
 export function CoverCoachButton() {
-  return null;
+  const {t} = useTranslation('team');
+  return (
+    <Button
+      label={t('cover.action')}
+      icon="account-switch-outline"
+      variant="tinted"
+      isCompact
+      requiresNetwork
+      onPress={useAddTimeOff()}
+    />
+  );
 }

@@ -20,9 +20,16 @@ export function getUnmarkedSessionsQuery(businessId, {coachMembershipId}) {
   return definePagedQuery(`/businesses/${businessId}/unmarked-sessions`, {coachMembershipId});
 }
 
+function getUpcomingDateRange(today) {
+  return {from: today, to: addDays(today, MAX_CALENDAR_RANGE_DAYS - 1)};
+}
+
 export function getUpcomingSessionsQuery(studentId, today) {
-  const to = addDays(today, MAX_CALENDAR_RANGE_DAYS - 1);
-  return definePagedQuery(`/students/${studentId}/sessions`, {from: today, to});
+  return definePagedQuery(`/students/${studentId}/sessions`, getUpcomingDateRange(today));
+}
+
+export function getCoachSessionsQuery(businessId, coachMembershipId, today) {
+  return getSessionsQuery(businessId, {...getUpcomingDateRange(today), coachMembershipId});
 }
 
 function getSchedulePath(businessId, input) {

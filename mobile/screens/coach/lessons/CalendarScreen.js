@@ -9,28 +9,34 @@ import {FloatingAddButton} from '../../../components/FloatingAddButton';
 import {Row} from '../../../components/layout/Flex';
 import {CoachFilterChip} from '../../../components/lessons/CoachFilterChip';
 import {LessonAgenda} from '../../../components/lessons/LessonAgenda';
+import {TeamAgenda} from '../../../components/lessons/TeamAgenda';
 import {WeekStrip} from '../../../components/lessons/WeekStrip';
 import {TopBarAction} from '../../../components/layout/TopBarAction';
 import {WeekSwitcher} from '../../../components/WeekSwitcher';
 import {getSessionCountsQuery, getSessionsQuery} from '../../../src/api/sessions';
 import {useApiQuery, usePagedQuery} from '../../../src/hooks/useApiQuery';
+import {useCoachFilter} from '../../../src/hooks/useCoachFilter';
 import {useWorkspace} from '../../../src/hooks/useWorkspace';
 import {createStylesHook} from '../../../src/theme';
 
-export function CalendarScreen({navigation}) {
+/** Takes an optional `date` to show. */
+export function CalendarScreen({navigation, route}) {
   const {t} = useTranslation('lessons');
   const styles = useStyles();
   const {business, today, hasPermission} = useWorkspace();
   const canSeeTeam = business.hasTeam && hasPermission('manageSchedule');
-  const [date, setDate] = useState(today);
+  const date = route.params?.date ?? today;
+  const setDate = newDate => navigation.setParams({date: newDate});
   const [span, setSpan] = useState(canSeeTeam ? 'DAY' : 'WEEK');
-  const [coachMembershipId, setCoachMembershipId] = useState(null);
 
   const weekStart = getWeekStart(date);
-  const week = {from: weekStart, to: addDays(weekStart, 6), coachMembershipId};
-  const visibleRange = span === 'DAY' ? {...week, from: date, to: date} : week;
-  const countsQuery = useApiQuery(getSessionCountsQuery(business.id, week));
-  const sessionsQuery = usePagedQuery(getSessionsQuery(business.id, visibleRange));
+  const week = {from: weekStart, to: addDays(weekStart, 6)};
+  const dateRange = span === 'DAY' ? {from: date, to: date} : week;
+  const [coachMembershipId, selectCoach] = useCoachFilter(dateRange);
+  const countsQuery = useApiQuery(getSessionCountsQuery(business.id, {...week, coachMembershipId}));
+  const sessionsQuery = usePagedQuery(
+    getSessionsQuery(business.id, {...dateRange, coachMembershipId}),
+  );
 
   function showDay(selectedDate) {
     setDate(selectedDate);
@@ -50,9 +56,20 @@ export function CalendarScreen({navigation}) {
         ))}
       </Row>
       {canSeeTeam && (
-        <CoachFilterChip coachMembershipId={coachMembershipId} onChange={setCoachMembershipId} />
+        <CoachFilterChip
+          coachMembershipId={coachMembershipId}
+          dateRange={dateRange}
+          onChange={selectCoach}
+        />
       )}
     </Row>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="calendar-blank-outline"
+      title={t(`calendar.empty.${span}`)}
+      message={t(`calendar.empty.${hasPermission('manageSchedule') ? 'scheduler' : 'coach'}`)}
+    />
   );
   return (
     <>
@@ -69,20 +86,17 @@ export function CalendarScreen({navigation}) {
           onSelect={showDay}
         />
       </View>
-      <LessonAgenda
-        query={sessionsQuery}
-        header={filters}
-        isGroupedByCoach={canSeeTeam && span === 'DAY' && !sessionsQuery.hasNextPage}
-        emptyState={
-          <EmptyState
-            icon="calendar-blank-outline"
-            title={t(`calendar.empty.${span}`)}
-            message={t(
-              hasPermission('manageSchedule') ? 'calendar.empty.scheduler' : 'calendar.empty.coach',
-            )}
-          />
-        }
-      />
+      {canSeeTeam && coachMembershipId === null ? (
+        <TeamAgenda
+          query={sessionsQuery}
+          dateRange={dateRange}
+          header={filters}
+          emptyState={emptyState}
+          onSelectCoach={selectCoach}
+        />
+      ) : (
+        <LessonAgenda query={sessionsQuery} header={filters} emptyState={emptyState} />
+      )}
       {hasPermission('manageSchedule') && (
         <FloatingAddButton
           label={t('builder.title')}

@@ -89,7 +89,7 @@ function ScheduleBuilderForm({students, date, navigation}) {
       </FieldPair>
       <DurationField />
       {isWeekly && <RecurrenceFields />}
-      {business.hasTeam && <CoachField />}
+      {business.hasTeam && <CoachField plannedSessions={preview?.sessions} />}
       <ConflictCallout conflicts={preview?.conflicts} />
       {preview?.skippedDates && <SeriesPreview preview={preview} />}
     </FormScreen>

@@ -1,0 +1,34 @@
+import {StyleSheet} from 'react-native';
+
+import {Avatar} from '../Avatar';
+import {Icon} from '../Icon';
+import {IconTile} from '../IconTile';
+import {ListRow} from '../ListRow';
+
+const AVATAR_SIZE = 40;
+
+/** A row of a coach list, with an `icon` in place of a `coach`. `isSelected` makes it a radio. */
+export function CoachRow({coach, icon, isSelected, ...props}) {
+  const radioProps = isSelected !== undefined && {
+    role: 'radio',
+    'aria-checked': isSelected,
+    hasChevron: false,
+    trailing: (
+      <Icon
+        name={isSelected ? 'check-circle' : 'circle-outline'}
+        tone={isSelected ? 'primary' : 'secondaryText'}
+        size={24}
+      />
+    ),
+  };
+  const leading = coach ? (
+    <Avatar name={coach.name} colorIndex={coach.colorIndex} size={AVATAR_SIZE} />
+  ) : (
+    <IconTile icon={icon} tone="secondaryText" size={AVATAR_SIZE} isRound />
+  );
+  return (
+    <ListRow leading={leading} title={coach?.name} style={styles.row} {...radioProps} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({row: {paddingVertical: 10}});

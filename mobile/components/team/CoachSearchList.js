@@ -1,0 +1,49 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native-actions-sheet';
+
+import {EmptyState} from '../EmptyState';
+import {PagedList} from '../layout/PagedList';
+import {SearchField} from '../SearchField';
+
+/** A shorter list of coaches fits on the screen, and so has no search field. */
+export const MIN_SEARCHABLE_COACH_COUNT = 7;
+
+export function NoCoachResults() {
+  const {t} = useTranslation('team');
+  return (
+    <EmptyState
+      icon="account-search-outline"
+      title={t('noResults.title')}
+      message={t('noResults.message')}
+    />
+  );
+}
+
+/** The virtualised list of a SheetBody with `hasOwnList`. `query.data.items` are all the coaches. */
+export function CoachSearchList({query, header, renderCoach}) {
+  const {t} = useTranslation('team');
+  const [text, setText] = useState('');
+  const coaches = query.data?.items ?? [];
+  const words = text.toLowerCase().split(/\s+/);
+  return (
+    <>
+      {coaches.length >= MIN_SEARCHABLE_COACH_COUNT && (
+        <SearchField label={t('search')} value={text} onChangeText={setText} />
+      )}
+      <PagedList
+        query={query}
+        items={coaches.filter(({name}) => words.every(word => name.toLowerCase().includes(word)))}
+        header={text === '' ? header : undefined}
+        renderItem={renderCoach}
+        emptyState={<NoCoachResults />}
+        renderScrollComponent={props => <ScrollView {...props} />}
+        refreshControl={undefined}
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({list: {flexGrow: 1, gap: 8}});

@@ -1,0 +1,3 @@
+export const CONFLICT_APPEARANCE = {icon: 'alert-outline', tone: 'warning'};
+export const TIME_OFF_APPEARANCE = {icon: 'account-clock-outline', tone: 'secondaryText'};
+export const UNCOVERED_APPEARANCE = {icon: 'account-alert-outline', tone: 'error'};

@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState} from '../../../components/EmptyState';
+import {LessonAgenda} from '../../../components/lessons/LessonAgenda';
+import {getCoachSessionsQuery} from '../../../src/api/sessions';
+import {usePagedQuery} from '../../../src/hooks/useApiQuery';
+import {useWorkspace} from '../../../src/hooks/useWorkspace';
+
+export function CoachLessonsScreen({route}) {
+  const {t} = useTranslation('team');
+  const {business, today} = useWorkspace();
+  const sessionsQuery = usePagedQuery(
+    getCoachSessionsQuery(business.id, route.params.membershipId, today),
+  );
+  return (
+    <LessonAgenda
+      query={sessionsQuery}
+      emptyState={<EmptyState icon="calendar-blank-outline" title={t('lessons.empty')} />}
+    />
+  );
+}
