@@ -66,7 +66,15 @@ export function listPackageExtensions(database, {business}, source) {
   );
 }
 
-/** `extensionDays` is null when the source extended no package. */
+export function deletePackageExtensions(transaction, source, packageIds) {
+  return executeStatement(
+    transaction,
+    sql`DELETE FROM package_extensions e
+        WHERE ${matchSource(source)} AND e.credit_package_id = ANY (${packageIds})`,
+  );
+}
+
+/** `extensionDays` is null when the source has no extension. */
 export function summarizePackageExtensions(database, source) {
   return queryRow(
     database,

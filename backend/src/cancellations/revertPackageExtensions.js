@@ -1,5 +1,9 @@
 import {lockStudents} from '../students/studentsSql.js';
-import {listPackageExtensions, saveExpiryChanges} from './packageExtensionsSql.js';
+import {
+  deletePackageExtensions,
+  listPackageExtensions,
+  saveExpiryChanges,
+} from './packageExtensionsSql.js';
 
 // Reverting must not overwrite a later change, expire the package at once, or leave it paying for
 // a lesson after its expiry.
@@ -30,6 +34,8 @@ export async function revertPackageExtensions(transaction, context, source, exem
       previousExpiresOn: expiresOn,
       expiresOn: previousExpiresOn,
     }));
+  const packageIds = changes.map(change => change.creditPackageId);
   await saveExpiryChanges(transaction, changes, context.now);
+  await deletePackageExtensions(transaction, source, packageIds);
   return extensions.length - changes.length;
 }

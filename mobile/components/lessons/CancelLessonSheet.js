@@ -4,9 +4,11 @@ import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {cancelSession} from '../../src/api/sessions';
+import {useParentMessage} from '../../src/hooks/useParentMessage';
 import {useSave} from '../../src/hooks/useSave';
 import {useSchemaForm} from '../../src/hooks/useSchemaForm';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {composeCancelledLessonMessage} from '../../src/i18n/parentMessages';
 import {Callout} from '../Callout';
 import {SubmitButton} from '../form/SubmitButton';
 import {SheetBody} from '../sheets/SheetBody';
@@ -15,7 +17,9 @@ import {ScopeField} from './LessonFields';
 
 export function CancelLessonSheet({session, onClose}) {
   const {t} = useTranslation('lessons');
-  const time = formatInstant(session.startsAt, useWorkspace().business.timezone);
+  const {business} = useWorkspace();
+  const {offerMessage} = useParentMessage();
+  const time = formatInstant(session.startsAt, business.timezone);
   const isMarked = session.students.some(student => student.outcome !== null);
   const form = useSchemaForm(cancelSessionSchema, {
     version: session.version,
@@ -27,8 +31,11 @@ export function CancelLessonSheet({session, onClose}) {
   const save = useSave({
     form,
     request: (input, options) => cancelSession(session.id, input, options),
-    successMessage: t('cancel.done'),
-    onSuccess: onClose,
+    onSuccess: (cancelledSession, input) => {
+      const text = composeCancelledLessonMessage(business, cancelledSession, input.scope);
+      offerMessage(t('cancel.done'), text);
+      onClose();
+    },
   });
   return (
     <FormProvider {...form}>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {restoreSession} from '../../src/api/sessions';
 import {useSave} from '../../src/hooks/useSave';
 import {openSheet} from '../../src/stores/sheetStore';
+import {ShareLessonChangeItem} from '../cancellations/ShareLessonChangeItem';
 import {DetailGroup, DetailItem} from '../DetailGroup';
 import {CancelLessonSheet} from './CancelLessonSheet';
 
@@ -19,10 +20,12 @@ export function LessonActions({session}) {
   if (session.status === 'CANCELLED') {
     return (
       <DetailGroup>
+        <ShareLessonChangeItem session={session} />
         <DetailItem
           icon="restore"
           title={t('restore.action')}
           detail={t('restore.hint')}
+          requiresNetwork
           isDisabled={restore.isPending}
           onPress={() => restore.submit({version: session.version})}
         />
@@ -31,6 +34,7 @@ export function LessonActions({session}) {
   }
   return (
     <DetailGroup>
+      {session.status === 'RESCHEDULED' && <ShareLessonChangeItem session={session} />}
       <DetailItem
         icon="calendar-clock-outline"
         title={t('reschedule.title')}

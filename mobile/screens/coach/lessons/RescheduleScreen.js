@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Callout} from '../../../components/Callout';
+import {ClosureCallout} from '../../../components/cancellations/ClosureCallout';
 import {DetailGroup, DetailItem} from '../../../components/DetailGroup';
 import {DateField, TimeField} from '../../../components/form/DateTimeFields';
 import {FieldPair} from '../../../components/form/FieldPair';
@@ -19,14 +20,18 @@ import {
 } from '../../../src/api/sessions';
 import {createRescheduleSchema} from '../../../src/forms/scheduleForms';
 import {useApiQuery} from '../../../src/hooks/useApiQuery';
+import {useParentMessage} from '../../../src/hooks/useParentMessage';
 import {useSave} from '../../../src/hooks/useSave';
 import {useEditForm, useValidInput} from '../../../src/hooks/useSchemaForm';
 import {useWorkspace} from '../../../src/hooks/useWorkspace';
 import {describeError} from '../../../src/i18n/describeError';
+import {composeMovedLessonMessage} from '../../../src/i18n/parentMessages';
 
 function RescheduleForm({session, navigation}) {
   const {t} = useTranslation('lessons');
-  const {timezone, hasTeam} = useWorkspace().business;
+  const {business} = useWorkspace();
+  const {offerMessage} = useParentMessage();
+  const {timezone, hasTeam} = business;
   const {id, version, startsAt, durationMin, location, coachMembershipId, students} = session;
   const schema = useMemo(
     () => createRescheduleSchema(timezone, coachMembershipId),
@@ -47,8 +52,11 @@ function RescheduleForm({session, navigation}) {
   const save = useSave({
     form,
     request: (input, options) => rescheduleSession(id, input, options),
-    successMessage: t('reschedule.done'),
-    onSuccess: navigation.goBack,
+    onSuccess: (movedSession, {scope}) => {
+      const text = composeMovedLessonMessage(business, movedSession, startsAt, scope);
+      offerMessage(t('reschedule.done'), text);
+      navigation.goBack();
+    },
   });
   // Saving an unchanged form would tell parents of a move that did not happen.
   const submitForm = form.formState.isDirty ? save.submit : navigation.goBack;
@@ -79,8 +87,9 @@ function RescheduleForm({session, navigation}) {
       {previewError?.status === 400 && (
         <Callout tone="error" icon="alert-circle-outline" message={describeError(previewError)} />
       )}
+      <ClosureCallout sessions={preview?.sessions} />
       <ConflictCallout conflicts={preview?.conflicts} />
-      {hasTeam && <CoachField session={session} />}
+      {hasTeam && <CoachField session={session} plannedSessions={preview?.sessions} />}
       <LocationField />
       <DurationField />
     </FormScreen>

@@ -1,0 +1,19 @@
+import {formatInstant} from '@otterlane/domain/dateFormats';
+
+import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {AppText} from '../AppText';
+import {DetailItem} from '../DetailGroup';
+import {LessonPlace} from '../lessons/LessonPlace';
+
+/** A DetailItem with a session's time, students, location and coach. */
+export function LessonSummaryItem({session, ...props}) {
+  const {timezone} = useWorkspace().business;
+  return (
+    <DetailItem title={formatInstant(session.startsAt, timezone)} {...props}>
+      <AppText variant="detail" numberOfLines={2}>
+        {session.students.map(student => student.name).join(', ')}
+      </AppText>
+      <LessonPlace session={session} />
+    </DetailItem>
+  );
+}

@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+
+import {useParentMessage} from '../../src/hooks/useParentMessage';
+import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {
+  composeCancelledLessonMessage,
+  composeMovedLessonMessage,
+} from '../../src/i18n/parentMessages';
+import {DetailItem} from '../DetailGroup';
+
+/** For a session that is CANCELLED or RESCHEDULED. */
+export function ShareLessonChangeItem({session}) {
+  const {t} = useTranslation('cancellations');
+  const {business} = useWorkspace();
+  const {shareMessage} = useParentMessage();
+  const text =
+    session.status === 'CANCELLED'
+      ? composeCancelledLessonMessage(business, session)
+      : composeMovedLessonMessage(business, session, session.originalStartsAt);
+  return (
+    <DetailItem
+      icon="share-variant-outline"
+      title={t('share.lessonAction')}
+      detail={t('share.hint')}
+      onPress={() => shareMessage(text)}
+    />
+  );
+}
