@@ -4,6 +4,7 @@ import {findCoveringClosure} from '@otterlane/domain/recurrence';
 import {buildSeriesSession} from '../scheduling/generateSessions.js';
 import {listClosures} from '../scheduling/seriesSql.js';
 import {listRestorableClosedSessionIds} from './closuresSql.js';
+import {listIdsBeyondOccurrenceCount} from './seriesCountsSql.js';
 import {listSkippedOccurrences} from './skippedOccurrencesSql.js';
 
 async function planSkippedSessions(database, {business, now}, closure) {
@@ -26,8 +27,14 @@ async function planSkippedSessions(database, {business, now}, closure) {
  * `skippedSessions` for the dates that generation skipped. Neither is within another closure.
  */
 export async function planClosureRestoration(database, context, closure) {
+  const cancelledIds = await listRestorableClosedSessionIds(database, context, closure);
+  const skippedSessions = await planSkippedSessions(database, context, closure);
+  // A closure that outlasts a counted series also covers dates that the series never had.
+  const excludedIds = new Set(
+    await listIdsBeyondOccurrenceCount(database, cancelledIds, skippedSessions),
+  );
   return {
-    cancelledIds: await listRestorableClosedSessionIds(database, context, closure),
-    skippedSessions: await planSkippedSessions(database, context, closure),
+    cancelledIds: cancelledIds.filter(id => !excludedIds.has(id)),
+    skippedSessions: skippedSessions.filter(({id}) => !excludedIds.has(id)),
   };
 }

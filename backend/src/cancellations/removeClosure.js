@@ -21,11 +21,11 @@ async function restoreClosedSessions(transaction, context, closure) {
 
   await lockSessions(transaction, plan.cancelledIds);
   const sessions = await listSessionRecords(transaction, [...plan.cancelledIds, ...skippedIds]);
-  const restoredCount = await restoreSessionRecords(transaction, context, sessions);
+  await restoreSessionRecords(transaction, context, sessions);
 
   const exemptIds = await listRosterStudentIds(transaction, matchClosedSessions(context, closure));
   const keptExtensionCount = await revertPackageExtensions(transaction, context, source, exemptIds);
-  return {restoredCount, keptExtensionCount};
+  return {restoredCount: sessions.length, keptExtensionCount};
 }
 
 export async function removeClosure(transaction, context, closureId, {restoreSessions}) {

@@ -42,26 +42,19 @@ export async function addReplacementSessions(transaction, context, originals) {
 
 /**
  * Call with the records that are about to be restored, after resetting is_cancelled_by_closure.
- * An original is itself among `removedIds` when it replaced a session that is already restored.
+ * Returns the notes for their notice.
  */
 export async function removeReplacementSessions(transaction, context, originals) {
+  const seriesIds = listSeriesIds(originals);
   await adjustGeneratedCounts(transaction, originals, 1);
-  const surplusIds = await listSurplusSessionIds(
-    transaction,
-    listSeriesIds(originals),
-    context.now,
-  );
+  const surplusIds = await listSurplusSessionIds(transaction, seriesIds, context.now);
   await lockSessions(transaction, surplusIds);
 
-  const originalIds = new Set(originals.map(session => session.id));
-  const removedSessions = (await listSessionRecords(transaction, surplusIds)).filter(
-    session => isUnmarkedAndActive(session) || originalIds.has(session.id),
-  );
-  const removedIds = new Set(removedSessions.map(session => session.id));
-  await deleteSessions(transaction, [...removedIds]);
-  await adjustGeneratedCounts(transaction, removedSessions, -1);
-  await rewindSeries(transaction, listSeriesIds(removedSessions));
-
-  const replacements = removedSessions.filter(session => !originalIds.has(session.id));
-  return {removedIds, notesById: createNotes(context, originals, replacements, 'instead of')};
+  const surplusSessions = await listSessionRecords(transaction, surplusIds);
+  const replacements = surplusSessions.filter(isUnmarkedAndActive);
+  const replacementIds = replacements.map(session => session.id);
+  await deleteSessions(transaction, replacementIds);
+  await adjustGeneratedCounts(transaction, replacements, -1);
+  await rewindSeries(transaction, seriesIds);
+  return createNotes(context, originals, replacements, 'instead of');
 }

@@ -68,18 +68,44 @@ export async function listSurplusSessionIds(database, seriesIds, now) {
   return rows.map(row => row.id);
 }
 
+/** Returns the ids that would follow their series' last occurrence if all were restored. */
+export async function listIdsBeyondOccurrenceCount(database, cancelledIds, unsavedSessions) {
+  const rows = await queryRows(
+    database,
+    sql`WITH candidates AS (
+          SELECT id, series_id, pattern_date FROM sessions WHERE id = ANY (${cancelledIds})
+          UNION ALL
+          SELECT * FROM json_to_recordset(${JSON.stringify(unsavedSessions)}) AS (
+            id uuid, "seriesId" uuid, "patternDate" date
+          )
+        ), ranked AS (
+          SELECT *, rank() OVER (PARTITION BY series_id ORDER BY pattern_date) FROM candidates
+        )
+        SELECT ranked.id FROM ranked JOIN series ON series.id = ranked.series_id
+        WHERE series.occurrences IS NOT NULL AND series.occurrences < ranked.rank + (
+          SELECT count(*) FROM sessions s
+          WHERE s.series_id = series.id AND s.pattern_date < ranked.pattern_date
+            AND NOT s.is_cancelled_by_closure
+        )`,
+  );
+  return rows.map(row => row.id);
+}
+
 export function deleteSessions(transaction, sessionIds) {
   return executeStatement(transaction, sql`DELETE FROM sessions WHERE id = ANY (${sessionIds})`);
 }
 
-/** Moves generated_through back to each series' last session, so later dates can generate again. */
+/**
+ * Moves generated_through back to the last session of each series that has reached its count, so
+ * that a later replacement directly follows that session.
+ */
 export function rewindSeries(transaction, seriesIds) {
   return executeStatement(
     transaction,
     sql`WITH rewound AS (
           UPDATE series
           SET generated_through = (SELECT max(pattern_date) FROM sessions WHERE series_id = series.id)
-          WHERE id = ANY (${seriesIds})
+          WHERE id = ANY (${seriesIds}) AND generated_count >= occurrences
           RETURNING id, generated_through
         )
         DELETE FROM skipped_occurrences o USING rewound

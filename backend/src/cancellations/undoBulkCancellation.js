@@ -17,7 +17,7 @@ export async function undoBulkCancellation(transaction, context, bulkCancellatio
   }
   await lockSessions(transaction, sessionIds);
   const sessions = await listSessionRecords(transaction, sessionIds);
-  const restoredCount = await restoreSessionRecords(transaction, context, sessions);
+  await restoreSessionRecords(transaction, context, sessions);
   await updateRecord(transaction, 'bulk_cancellations', bulkCancellationId, {
     undoneAt: context.now,
   });
@@ -28,5 +28,5 @@ export async function undoBulkCancellation(transaction, context, bulkCancellatio
     {bulkCancellationId},
     await listRosterStudentIds(transaction, matchBulkCancelledSessions(bulkCancellationId)),
   );
-  return {restoredCount, keptExtensionCount};
+  return {restoredCount: sessions.length, keptExtensionCount};
 }

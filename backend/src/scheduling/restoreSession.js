@@ -5,29 +5,19 @@ import {saveSessionChanges} from './saveSessionChanges.js';
 import {lockSessionScope} from './sessionScope.js';
 import {findSessionView} from './sessionViewsSql.js';
 
-/**
- * Restores locked, cancelled session records, and returns how many were restored. One that is
- * beyond the occurrence count of its series is deleted instead.
- */
+/** Restores locked, cancelled session records, and removes any sessions that replaced them. */
 export async function restoreSessionRecords(transaction, context, sessions) {
   const sessionIds = sessions.map(session => session.id);
   const closedSessions = sessions.filter(session => session.isCancelledByClosure);
   await updateCancellationSource(transaction, sessionIds, {});
-  const {removedIds, notesById} = await removeReplacementSessions(
-    transaction,
-    context,
-    closedSessions,
-  );
+  const notesById = await removeReplacementSessions(transaction, context, closedSessions);
 
-  const changes = sessions
-    .filter(session => !removedIds.has(session.id))
-    .map(session => ({
-      before: session,
-      after: {...session, cancelledAt: null, cancelReason: null},
-      note: notesById.get(session.id),
-    }));
+  const changes = sessions.map(session => ({
+    before: session,
+    after: {...session, cancelledAt: null, cancelReason: null},
+    note: notesById.get(session.id),
+  }));
   await saveSessionChanges(transaction, context, 'RESTORED', changes);
-  return changes.length;
 }
 
 export async function restoreSession(transaction, context, sessionId, input) {
@@ -36,10 +26,6 @@ export async function restoreSession(transaction, context, sessionId, input) {
     const message = `session status: expected CANCELLED, found ${selected.status}`;
     throw createConflictError('SESSION_NOT_CANCELLED', message);
   }
-  const restoredCount = await restoreSessionRecords(transaction, context, [selected]);
-  if (restoredCount === 0) {
-    const message = `session ${sessionId} is beyond the occurrence count of its series`;
-    throw createConflictError('OCCURRENCE_COUNT_REACHED', message);
-  }
+  await restoreSessionRecords(transaction, context, [selected]);
   return findSessionView(transaction, context, sessionId);
 }

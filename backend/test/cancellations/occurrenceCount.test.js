@@ -13,6 +13,7 @@ import {
   createSchool,
   createSeries,
   createStudent,
+  listNotifications,
   listSessions,
   markSession,
 } from '../support/fixtures.js';
@@ -144,15 +145,48 @@ test('the count holds after a closure of the replacement is removed too', async 
   assert.deepEqual(await listActiveDates(school), ['1 Mar', '8 Mar', '15 Mar']);
 });
 
-test('refuses to restore a closed replacement whose original is restored', async () => {
+test('a closure that outlasts the series offers to restore only its original dates', async () => {
+  await createCountedSeries();
+
+  const {restorableCount} = await createClosure(school, {endDate: '2027-04-30'});
+
+  assert.equal(restorableCount, 2);
+});
+
+test('the count holds after removing a closure that outlasts the series', async () => {
+  await createCountedSeries();
+  await removeClosure(school, await createClosure(school, {endDate: '2027-07-31'}));
+  server.clock.setInstant('2027-04-01T09:00:00+08:00');
+
+  await server.runJob('extendSeries');
+
+  assert.deepEqual(await listActiveDates(school), ['1 Mar', '8 Mar', '15 Mar']);
+});
+
+test('a replacement follows the last session after a long closure was removed', async () => {
+  await createCountedSeries();
+  await removeClosure(school, await createClosure(school, {endDate: '2027-07-31'}));
+
+  await createClosure(school);
+
+  assert.deepEqual(await listActiveDates(school), ['1 Mar', '15 Mar', '22 Mar']);
+});
+
+test('the cancellation notice names the replacement', async () => {
+  await closeSecondOccurrence();
+
+  const [notice] = await listNotifications(family.parent, 'CANCELLED');
+
+  assert.match(notice.payload.body, /\(replaced by Mon 22 Mar, 4:00 pm\)/);
+});
+
+test('the restoration notice names the removed replacement', async () => {
   const {closure} = await closeSecondOccurrence();
-  await createClosure(school, {startDate: '2027-03-22'});
   await removeClosure(school, closure);
-  const closedReplacement = (await listSessions(school)).at(-1);
 
-  const request = changeSession(school.owner, closedReplacement, 'restore');
+  const [notice] = await listNotifications(family.parent, 'RESTORED');
 
-  await assert.rejects(request, {status: 409, code: 'OCCURRENCE_COUNT_REACHED'});
+  assert.match(notice.payload.body, /\(instead of Mon 22 Mar, 4:00 pm\)/);
 });
 
 test('a marked replacement stays', async () => {
