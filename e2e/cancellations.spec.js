@@ -64,7 +64,8 @@ test('a bulk cancellation offers a message that names no child', async ({app, sc
 
   expect(await readSharedLines(app)).toEqual([
     'Dear parents,',
-    'Lessons at Bishan Pool are cancelled: Mon 1 Mar, 4:00 pm – 6:45 pm.',
+    'Lessons at Bishan Pool are cancelled.',
+    'When: Mon 1 Mar, 4:00 – 6:45 pm',
     'Reason: Lightning',
     'Nothing is deducted from your package.',
     'Affected packages are extended by 7 days.',
@@ -95,7 +96,7 @@ test('adding a closure cancels its lesson and keeps the lesson count', async ({a
 
   await app.tapButton('Save and cancel 1 lesson');
 
-  await app.expectText(/Lessons are cancelled: Mon 8 Mar 2027/);
+  await app.expectText(/When: Mon 8 Mar 2027/);
   expect(await listActiveDates(school)).toEqual(['1 Mar', '15 Mar', '22 Mar']);
 });
 

@@ -129,3 +129,26 @@ test('moving a lesson into a closure shows a warning', async () => {
 
   expect(await screen.findByText('Closed: Pool repairs')).toBeOnTheScreen();
 });
+
+test('an undone cancellation offers a message that lessons are back on', async () => {
+  await createBulkCancellation(school);
+  await renderApp(school.owner);
+  await pressButton('Review cancellation');
+  await pressButton(/Undo cancellation/);
+
+  await pressButton('Restore lessons');
+
+  expect(await screen.findByText(/Lessons are back on\./)).toBeOnTheScreen();
+});
+
+test('a one-day closure stays one day when its first day moves earlier', async () => {
+  await renderApp(school.owner);
+  await openTab('More');
+  await pressButton(/Closures/);
+  await pressButton('Add closure');
+  await pressButton(/^First day/);
+
+  await fillField('Picker value', '2027-03-01');
+
+  expect(await screen.findByLabelText('Last day: Mon 1 Mar 2027')).toBeOnTheScreen();
+});

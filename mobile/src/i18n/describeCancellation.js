@@ -2,16 +2,24 @@ import {
   formatDateAs,
   formatDay,
   formatInstant,
-  formatInstantTime,
+  formatTimeRange,
 } from '@otterlane/domain/dateFormats';
 import {getLocalDate} from '@otterlane/domain/dates';
 import i18next from 'i18next';
 
-/** `Mon 1 Mar, 3:00 pm – 6:45 pm`, `Mon 1 Mar, 3:00 pm – Wed 3 Mar, 6:45 pm` */
+/** `Mon 1 Mar, 4:00 – 4:45 pm` */
+export function describeSessionTime(session, timezone) {
+  const day = formatDay(getLocalDate(session.startsAt, timezone));
+  return `${day}, ${formatTimeRange(session, timezone)}`;
+}
+
+/** `Mon 1 Mar, 3:00 – 6:45 pm`, `Mon 1 Mar, 3:00 pm – Wed 3 Mar, 6:45 pm` */
 export function describePeriod({startsAt, endsAt}, timezone) {
-  const isOneDay = getLocalDate(startsAt, timezone) === getLocalDate(endsAt, timezone);
-  const formatEnd = isOneDay ? formatInstantTime : formatInstant;
-  return `${formatInstant(startsAt, timezone)} – ${formatEnd(endsAt, timezone)}`;
+  if (getLocalDate(startsAt, timezone) !== getLocalDate(endsAt, timezone)) {
+    return `${formatInstant(startsAt, timezone)} – ${formatInstant(endsAt, timezone)}`;
+  }
+  const durationMin = (Date.parse(endsAt) - Date.parse(startsAt)) / (60 * 1000);
+  return describeSessionTime({startsAt, durationMin}, timezone);
 }
 
 /** `Mon 8 Mar 2027`, `Mon 8 Mar – Sun 14 Mar 2027` */

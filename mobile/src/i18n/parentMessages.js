@@ -1,9 +1,8 @@
 // Messages for a parents' chat group. Other families read them, so they name no student.
-import {formatDay, formatInstant, formatTimeRange} from '@otterlane/domain/dateFormats';
-import {getLocalDate} from '@otterlane/domain/dates';
+import {formatInstant} from '@otterlane/domain/dateFormats';
 import i18next from 'i18next';
 
-import {describeClosureDates, describePeriod} from './describeCancellation';
+import {describeClosureDates, describePeriod, describeSessionTime} from './describeCancellation';
 
 const WORD_SEPARATOR_PATTERN = /[\s.,;:!?'’"()/-]+/;
 
@@ -27,14 +26,13 @@ function containsStudentName(text, students) {
   );
 }
 
-function describeSessionTime(session, {timezone}) {
-  return `${formatDay(getLocalDate(session.startsAt, timezone))}, ${formatTimeRange(session, timezone)}`;
-}
-
 export function composeCancelledLessonMessage(business, session, scope = 'THIS_ONLY') {
   const {location, cancelReason: reason, students} = session;
   return joinLines(business, [
-    translateLine(`cancelled.${scope}`, {time: describeSessionTime(session, business), location}),
+    translateLine(`cancelled.${scope}`, {
+      time: describeSessionTime(session, business.timezone),
+      location,
+    }),
     !containsStudentName(reason, students) && translateLine('reason', {reason}),
     translateLine('noDeduction'),
   ]);
@@ -49,20 +47,10 @@ export function composeMovedLessonMessage(
   return joinLines(business, [
     translateLine('moved', {time: formatInstant(previousStartsAt, business.timezone)}),
     translateLine('newTime', {
-      time: describeSessionTime(session, business),
+      time: describeSessionTime(session, business.timezone),
       location: session.location,
     }),
     scope === 'THIS_AND_FOLLOWING' && translateLine('followingMoved'),
-  ]);
-}
-
-function composeBulkMessage(business, headline, {reason, isPartial, extensionDays}) {
-  return joinLines(business, [
-    headline,
-    translateLine('reason', {reason}),
-    isPartial && translateLine('partial'),
-    translateLine('noDeduction'),
-    extensionDays && translateLine('extension', {count: extensionDays}),
   ]);
 }
 
@@ -75,18 +63,33 @@ function describeLessons({location, coachName, isPartial}) {
   return parts.filter(Boolean).join(' ');
 }
 
+function composeBulkMessage(business, cancellation, period) {
+  const {reason, isPartial, extensionDays} = cancellation;
+  return joinLines(business, [
+    translateLine('bulkCancelled', {lessons: describeLessons(cancellation)}),
+    translateLine('period', {period}),
+    translateLine('reason', {reason}),
+    isPartial && translateLine('checkSchedule'),
+    translateLine('noDeduction'),
+    extensionDays && translateLine('extension', {count: extensionDays}),
+  ]);
+}
+
+/** Once the cancellation is undone, the message says that the lessons are back on. */
 export function composeBulkCancellationMessage(business, bulkCancellation) {
-  const headline = translateLine('bulkCancelled', {
-    lessons: describeLessons(bulkCancellation),
-    period: describePeriod(bulkCancellation, business.timezone),
-  });
-  return composeBulkMessage(business, headline, bulkCancellation);
+  const {undoneAt, location, coachName} = bulkCancellation;
+  const period = describePeriod(bulkCancellation, business.timezone);
+  if (!undoneAt) {
+    return composeBulkMessage(business, bulkCancellation, period);
+  }
+  return joinLines(business, [
+    translateLine('bulkRestored', {lessons: describeLessons({location, coachName})}),
+    translateLine('period', {period}),
+    translateLine('checkSchedule'),
+  ]);
 }
 
 export function composeClosureMessage(business, closure) {
-  const headline = translateLine('bulkCancelled', {
-    lessons: describeLessons(closure),
-    period: describeClosureDates(closure),
-  });
-  return composeBulkMessage(business, headline, {...closure, reason: closure.name});
+  const cancellation = {...closure, reason: closure.name};
+  return composeBulkMessage(business, cancellation, describeClosureDates(closure));
 }

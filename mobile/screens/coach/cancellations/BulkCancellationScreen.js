@@ -33,7 +33,7 @@ export function BulkCancellationScreen({route}) {
           >
             <BulkCancellationChip bulkCancellation={bulkCancellation} />
           </CancellationHeading>
-          {bulkCancellation.undoneAt ? (
+          {bulkCancellation.undoneAt && (
             <Callout
               icon="undo-variant"
               tone="success"
@@ -41,9 +41,8 @@ export function BulkCancellationScreen({route}) {
                 time: formatInstant(bulkCancellation.undoneAt, timezone),
               })}
             />
-          ) : (
-            <ParentMessageCard text={composeBulkCancellationMessage(business, bulkCancellation)} />
           )}
+          <ParentMessageCard text={composeBulkCancellationMessage(business, bulkCancellation)} />
           {bulkCancellation.restorableCount > 0 && (
             <DetailGroup>
               <UndoCancellationItem bulkCancellation={bulkCancellation} />
