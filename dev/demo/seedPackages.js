@@ -17,7 +17,7 @@ export const DISCOUNTS = {
 
 // Five or six lessons have been held, so these leave students well stocked, low, expiring or owing.
 const FIRST_OFFERS = ['term', 'monthly', 'starter', 'term', 'intensive', 'starter', 'monthly'];
-const YOUNGER_SIBLINGS = ['Lucas Lim', 'Irfan Rahman', 'Rohan Menon'];
+const DISCOUNTED_SIBLINGS = ['Lucas Lim', 'Aisyah Rahman', 'Diya Menon'];
 
 /** Sends an invoice for `offer` with the student's standing discount, at the clock's instant. */
 export async function sellOffer({owner, path, clock}, studentId, offer, fields) {
@@ -42,7 +42,7 @@ async function seedPriceList({owner, path, studentIds, today}) {
   for (const [key, discount] of Object.entries(DISCOUNTS)) {
     await owner.post(`${path}/discounts`, {...discount, isSiblingDiscount: key === 'sibling'});
   }
-  for (const name of YOUNGER_SIBLINGS) {
+  for (const name of DISCOUNTED_SIBLINGS) {
     await owner.put(`/students/${studentIds[name]}/standing-discount`, DISCOUNTS.sibling);
   }
   await owner.put(`/students/${studentIds['Nadia Hafiz']}/standing-discount`, {

@@ -14,7 +14,7 @@ export function listSavedDiscounts(database, {business, today}) {
           GROUP BY discount_type, discount_value, discount_label
         ) standing USING (discount_type, discount_value, discount_label)
         WHERE d.business_id = ${business.id}
-        ORDER BY lower(d.discount_label)`,
+        ORDER BY d.is_sibling_discount DESC, lower(d.discount_label)`,
   );
 }
 

@@ -31,27 +31,31 @@ test('filters by status', async () => {
   assert.deepEqual(await listNumbers({status: 'PAYMENT_CLAIMED'}), ['INV-2027-0001']);
 });
 
-test('an invoice due on 31 March is not overdue at 23:58 that day', async () => {
-  const invoice = await createSentInvoice(school, student, {dueDate: '2027-03-31'});
-  server.clock.setInstant('2027-03-31T23:58:00+08:00');
+for (const serverTimezone of ['Asia/Singapore', 'UTC']) {
+  test(`an invoice is not overdue at 23:58 on its due date with TZ=${serverTimezone}`, async () => {
+    process.env.TZ = serverTimezone;
+    const invoice = await createSentInvoice(school, student, {dueDate: '2027-03-31'});
+    server.clock.setInstant('2027-03-31T23:58:00+08:00');
 
-  const {dueDate, isOverdue} = await getInvoice(school.owner, invoice);
+    const {dueDate, isOverdue} = await getInvoice(school.owner, invoice);
 
-  assert.deepEqual([dueDate, isOverdue], ['2027-03-31', false]);
-});
+    assert.deepEqual([dueDate, isOverdue], ['2027-03-31', false]);
+  });
 
-test('an invoice due on 31 March is overdue at 00:00 on 1 April', async () => {
-  await createSentInvoice(school, student, {dueDate: '2027-03-31'});
-  await createSentInvoice(school, student, {dueDate: '2027-04-01'});
-  server.clock.setInstant('2027-04-01T00:00:00+08:00');
+  test(`an invoice is overdue at 00:00 on the next day with TZ=${serverTimezone}`, async () => {
+    process.env.TZ = serverTimezone;
+    await createSentInvoice(school, student, {dueDate: '2027-03-31'});
+    await createSentInvoice(school, student, {dueDate: '2027-04-01'});
+    server.clock.setInstant('2027-04-01T00:00:00+08:00');
 
-  const invoices = await listInvoices(school, {status: 'OVERDUE'});
+    const invoices = await listInvoices(school, {status: 'OVERDUE'});
 
-  assert.deepEqual(
-    invoices.map(({dueDate, isOverdue}) => [dueDate, isOverdue]),
-    [['2027-03-31', true]],
-  );
-});
+    assert.deepEqual(
+      invoices.map(({dueDate, isOverdue}) => [dueDate, isOverdue]),
+      [['2027-03-31', true]],
+    );
+  });
+}
 
 for (const search of ['koh', '0002', 'sibling']) {
   test(`finds an invoice by "${search}"`, async () => {

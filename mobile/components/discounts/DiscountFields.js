@@ -19,7 +19,7 @@ export function DiscountFields({isOptional, valueNote}) {
 
   // The total follows each keystroke, so an invalid value is reported before the form is submitted.
   useEffect(() => {
-    if (discountValue) {
+    if (discountValue !== null) {
       trigger('discountValue');
     }
   }, [trigger, discountValue]);

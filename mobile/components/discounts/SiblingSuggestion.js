@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {getSavedDiscountsQuery} from '../../src/api/discounts';
 import {usePagedQuery} from '../../src/hooks/useApiQuery';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
-import {Button} from '../Button';
 import {Callout} from '../Callout';
+import {CalloutButton} from './CalloutButton';
 import {describeDiscount} from './describeDiscount';
 
 /** Offers the business's sibling discount, if it has one and the student has a sibling. */
@@ -24,7 +24,7 @@ export function SiblingSuggestion({billing, onApply, ...buttonProps}) {
       title={describeDiscount(discount)}
       message={t('sibling.suggestion', names)}
     >
-      <Button isCompact onPress={() => onApply(pickDiscount(discount))} {...buttonProps} />
+      <CalloutButton onPress={() => onApply(pickDiscount(discount))} {...buttonProps} />
     </Callout>
   );
 }

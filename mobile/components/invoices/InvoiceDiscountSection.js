@@ -6,8 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {fillFields} from '../../src/forms/fillFields';
 import {estimateTotals, isOneOffDiscount} from '../../src/forms/invoiceForm';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
-import {Button} from '../Button';
 import {Callout} from '../Callout';
+import {CalloutButton} from '../discounts/CalloutButton';
 import {describeDiscount, describeDiscountEnd} from '../discounts/describeDiscount';
 import {DiscountFields} from '../discounts/DiscountFields';
 import {SavedDiscountChips} from '../discounts/SavedDiscountChips';
@@ -36,7 +36,7 @@ function StandingDiscountNote({standingDiscount, values, onApply}) {
   }
   return (
     <Callout icon="tag-off-outline" title={t('note.removed')} message={message}>
-      <Button label={t('note.restore')} isCompact onPress={onApply} />
+      <CalloutButton label={t('note.restore')} onPress={onApply} />
     </Callout>
   );
 }

@@ -1,3 +1,4 @@
+import {formatDate} from '@otterlane/domain/dateFormats';
 import {formatMoney} from '@otterlane/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -29,7 +30,8 @@ export function StudentBillingGroups({student}) {
           <DetailItem
             icon="receipt-text-outline"
             title={formatMoney(invoice.totalCents)}
-            detail={invoice.number}
+            label={invoice.number}
+            detail={t('payments:dueOn', {date: formatDate(invoice.dueDate)})}
             trailing={<InvoiceStatusChip invoice={invoice} />}
             onPress={() => navigation.navigate('Invoice', {invoiceId: invoice.id})}
           />

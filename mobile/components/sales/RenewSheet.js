@@ -49,7 +49,6 @@ export function RenewSheet({billing, onClose}) {
         <SiblingSuggestion
           billing={billing}
           label={t('discounts:sibling.applyAlways')}
-          variant="tinted"
           requiresNetwork
           isLoading={saveDiscount.isPending}
           onApply={saveDiscount.submit}

@@ -23,7 +23,8 @@ export function InvoicesScreen({navigation, route}) {
   });
   const setStatus = value => navigation.setParams({status: value});
   const addAction = {label: t('editor.newTitle'), onPress: () => navigation.navigate('NewInvoice')};
-  const hasNoInvoices = !status && search === '' && invoicesQuery.data?.length === 0;
+  const isUnfiltered = !status && search === '' && !invoicesQuery.isPlaceholderData;
+  const hasNoInvoices = isUnfiltered && invoicesQuery.data?.length === 0;
   const statusOptions = [
     {value: undefined, label: t('list.all')},
     ...INVOICE_FILTERS.map(value => ({value, label: t(`payments:status.${value}`)})),
@@ -32,10 +33,12 @@ export function InvoicesScreen({navigation, route}) {
   const header = (
     <Column gap={10}>
       {text === '' && <InvoiceOverview onFilter={setStatus} />}
-      <Column gap={6}>
-        <SearchField label={t('list.search')} value={text} onChangeText={setText} />
-        <ChoiceChips options={statusOptions} value={status} onChange={setStatus} />
-      </Column>
+      {!hasNoInvoices && (
+        <Column gap={6}>
+          <SearchField label={t('list.search')} value={text} onChangeText={setText} />
+          <ChoiceChips options={statusOptions} value={status} onChange={setStatus} />
+        </Column>
+      )}
     </Column>
   );
   return (
