@@ -16,13 +16,13 @@ import {LIGHT_PALETTE as COLORS} from './palette.js';
 
 const RULE = `${RULE_WIDTH}pt solid ${COLORS.border}`;
 
-// The app's own font files: iOS resolves the first URL in the app bundle, and Android the second.
+// The phone prints with the directory of the app's fonts as the base URL.
 function renderFontFace(fileName, weight) {
   return `@font-face {
     font-family: 'Plus Jakarta Sans';
     font-weight: ${weight};
     font-display: swap;
-    src: url('${fileName}'), url('file:///android_asset/fonts/${fileName}');
+    src: url('${fileName}');
   }`;
 }
 
