@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Linking, NativeModules} from 'react-native';
 
 import {createFamily, createSchool} from '../../backend/test/support/fixtures';
@@ -17,7 +17,7 @@ beforeEach(async () => {
 async function openNewestInvoice() {
   const services = await renderApp(parent);
   await openTab('Invoices');
-  await pressButton(/S\$.*Test Swim/);
+  await pressButton('Test Swim');
   await screen.findByText('Items');
   return services;
 }
@@ -61,9 +61,9 @@ test('a failed export is reported', async () => {
 test('an invoice that was only listed opens offline with its QR', async () => {
   const {network} = await renderApp(parent);
   await screen.findByText('S$80.00 for Ava Lim');
-  await act(() => network.emitValue(false));
+  network.emitValue(false);
 
-  await pressButton(/S\$80.00 for Ava Lim/);
+  await pressButton('S$80.00 for Ava Lim');
 
   expect(await screen.findByLabelText('PayNow QR code')).toBeOnTheScreen();
 });
@@ -93,5 +93,16 @@ test('a warning replaces the QR after the school changes its PayNow proxy', asyn
   await openNewestInvoice();
 
   expect(screen.getByText("Please don't pay this one yet")).toBeOnTheScreen();
+  expect(queryQr()).toBeNull();
+});
+
+test('an invoice that was voided after it was listed loses its QR when opened', async () => {
+  await renderApp(parent);
+  await screen.findByText('S$80.00 for Ava Lim');
+  await changeInvoice(school.owner, invoice, 'void');
+
+  await pressButton('S$80.00 for Ava Lim');
+
+  expect(await screen.findByText('This invoice was cancelled')).toBeOnTheScreen();
   expect(queryQr()).toBeNull();
 });
