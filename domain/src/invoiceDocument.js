@@ -13,7 +13,12 @@ const STATUS_BADGES = {
   VOID: {label: 'Void', tone: 'error'},
 };
 const OVERDUE_BADGE = {label: 'Overdue', tone: 'error'};
-const PAYMENT_METHOD_NAMES = {PAYNOW: 'PayNow', CASH: 'cash', BANK_TRANSFER: 'bank transfer'};
+const RECEIPT_PHRASES = {
+  PAYNOW: 'Paid by PayNow',
+  CASH: 'Paid in cash',
+  BANK_TRANSFER: 'Paid by bank transfer',
+  OTHER: 'Paid',
+};
 const PROXY_LABELS = {UEN: 'UEN', MOBILE: 'Mobile'};
 const ITEM_HEADINGS = {
   description: 'Description',
@@ -87,8 +92,7 @@ function describeReceipt({totalCents, receivedOn, paymentMethod}) {
   if (totalCents === 0) {
     return 'There is nothing to pay.';
   }
-  const methodName = PAYMENT_METHOD_NAMES[paymentMethod];
-  return `Paid${methodName ? ` by ${methodName}` : ''} on ${formatDate(receivedOn)}. Thank you.`;
+  return `${RECEIPT_PHRASES[paymentMethod]} on ${formatDate(receivedOn)}. Thank you.`;
 }
 
 function explainMissingCode(invoice) {

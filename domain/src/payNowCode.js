@@ -4,7 +4,7 @@ import {buildPayNowPayload} from './payNowPayload.js';
 const OVERDUE_VALIDITY_DAYS = 7;
 
 /** A PAYMENT_CLAIMED invoice is not payable, so that a second parent does not pay it again. */
-export function isInvoicePayable({status, totalCents, isPayeeOutdated}) {
+function isInvoicePayable({status, totalCents, isPayeeOutdated}) {
   return status === 'SENT' && totalCents > 0 && !isPayeeOutdated;
 }
 

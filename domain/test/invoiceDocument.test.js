@@ -50,7 +50,7 @@ const PAYMENT_NOTE_CASES = [
   [{status: 'PAID', totalCents: 0}, 'There is nothing to pay.'],
   [
     {status: 'PAID', paymentMethod: 'CASH', receivedOn: '2027-03-02'},
-    'Paid by cash on 2 Mar 2027. Thank you.',
+    'Paid in cash on 2 Mar 2027. Thank you.',
   ],
   [
     {status: 'PAID', paymentMethod: 'OTHER', receivedOn: '2027-03-02'},

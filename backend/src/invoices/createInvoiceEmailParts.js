@@ -8,10 +8,11 @@ export async function createInvoiceEmailParts(invoice, now) {
   const invoiceDocument = buildInvoiceDocument(invoice, getLocalDate(now, invoice.issuer.timezone));
   const {fileName, number, subtotalFields, totalField, gstField, payNow, paymentNote} =
     invoiceDocument;
-  const totals = {title: number, fields: [...subtotalFields, totalField, gstField].filter(Boolean)};
+  const amountFields = [...subtotalFields, {...totalField, isTotal: true}, gstField];
+  const amounts = {title: number, fields: amountFields.filter(Boolean)};
   const content = await renderInvoicePdf(invoiceDocument);
   return {
-    tables: payNow ? [totals, payNow] : [totals],
+    tables: payNow ? [amounts, payNow] : [amounts],
     note: paymentNote ?? 'The PayNow QR is in the attached invoice and in the app.',
     attachments: [{filename: fileName, contentType: 'application/pdf', content}],
   };

@@ -17,7 +17,8 @@ export const STYLES = {
   table: `width:100%;margin:0 0 16px;border:${BORDER};border-radius:12px;border-spacing:0`,
   tableHeading: `padding:10px 14px;border-radius:12px 12px 0 0;background:${COLORS.background};color:${COLORS.secondaryText};font-size:12px;letter-spacing:0.8px;text-align:left;text-transform:uppercase`,
   labelCell: `${CELL};padding-right:0;color:${COLORS.secondaryText}`,
-  valueCell: `${CELL};font-weight:700;text-align:right;white-space:nowrap`,
+  valueCell: `${CELL};text-align:right;white-space:nowrap`,
+  totalCell: `color:${COLORS.text};font-size:18px;font-weight:700`,
   button: `display:inline-block;margin:4px 0 16px;padding:15px 26px;border:0;border-radius:14px;background:${COLORS.primary};color:${COLORS.onPrimary};font-size:16px;font-weight:700;text-decoration:none`,
   footer: `max-width:520px;margin:16px auto;color:${COLORS.secondaryText};font-size:13px;line-height:1.5;text-align:center`,
 };
@@ -30,10 +31,11 @@ export function renderLinkButton({label, url}) {
   return html`<a href="${url}" style="${STYLES.button}">${label}</a>`;
 }
 
-function renderFieldRow({label, value}) {
+function renderFieldRow({label, value, isTotal}) {
+  const emphasis = isTotal && STYLES.totalCell;
   return html`<tr>
-    <td style="${STYLES.labelCell}">${label}</td>
-    <td style="${STYLES.valueCell}">${value}</td>
+    <td style="${STYLES.labelCell};${emphasis}">${label}</td>
+    <td style="${STYLES.valueCell};${emphasis}">${value}</td>
   </tr>`;
 }
 

@@ -11,7 +11,7 @@ function formatFieldTable({title, fields}) {
 
 /**
  * Each line of `body` is a paragraph. These optional parts follow it: `tables` of
- * `{title, fields: [{label, value}]}`, a closing `note`, and a `link` of `{label, url}`.
+ * `{title, fields: [{label, value, isTotal?}]}`, a closing `note`, and a `link` of `{label, url}`.
  */
 export function renderEmail({brandName, title, body, tables = [], note, link, footer}) {
   const content = [

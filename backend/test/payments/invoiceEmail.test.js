@@ -111,3 +111,12 @@ test('the notice that an invoice was voided has no attachment', async () => {
 
   assert.equal(email.attachments, undefined);
 });
+
+test('the overdue notice carries a QR that has not expired', async () => {
+  await createSentInvoice(school, student);
+  server.clock.setInstant('2027-04-01T09:00:00+08:00');
+
+  await server.runJob('sendBillingAlerts');
+
+  assert.equal(readAttachedQr(await deliverEmail(/^Invoice overdue/)).expiry, '20270408');
+});

@@ -12,10 +12,10 @@ import {useAudience} from './useAudience';
 
 function useDateText({status, dueDate, receivedOn}) {
   const {t} = useTranslation('payments');
-  if (status === 'PAID' || status === 'VOID') {
-    return receivedOn && formatDate(receivedOn);
+  if (status === 'DRAFT' || status === 'SENT') {
+    return t('dueOn', {date: formatDate(dueDate)});
   }
-  return t('dueOn', {date: formatDate(dueDate)});
+  return receivedOn && formatDate(receivedOn);
 }
 
 /** Staff tell invoices apart by number, and a parent by school. */
@@ -35,9 +35,11 @@ export function InvoiceRow({invoice, onPress}) {
       </Row>
       <Row gap={6} isWrapping>
         <InvoiceStatusChip invoice={invoice} />
-        <AppText variant="detail" tone="secondaryText">
-          {dateText}
-        </AppText>
+        {dateText && (
+          <AppText variant="detail" tone="secondaryText">
+            {dateText}
+          </AppText>
+        )}
       </Row>
     </ListRow>
   );

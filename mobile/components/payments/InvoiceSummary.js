@@ -3,7 +3,7 @@ import {getLocalDate} from '@otterlane/domain/dates';
 import {formatMoney} from '@otterlane/domain/money';
 import {useTranslation} from 'react-i18next';
 
-import {createStylesHook, useAppTheme} from '../../src/theme';
+import {createStylesHook, getTint, useAppTheme} from '../../src/theme';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {Column, Row} from '../layout/Flex';
@@ -44,9 +44,8 @@ export function InvoiceSummary({invoice}) {
         <AppText role="heading" variant="display" isStruck={status === 'VOID'}>
           {formatMoney(totalCents)}
         </AppText>
-        <AppText variant="bodyStrong">
-          {t('summary.subject', {context: audience, studentName, schoolName: issuer.name})}
-        </AppText>
+        <AppText variant="bodyStrong">{studentName}</AppText>
+        {audience === 'parent' && <AppText variant="detail">{issuer.name}</AppText>}
       </Column>
       <Row isWrapping style={styles.dates}>
         {sentAt && (
@@ -67,7 +66,7 @@ export function InvoiceSummary({invoice}) {
 
 const useStyles = createStylesHook(colors => ({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
-  band: {padding: 14, borderBottomWidth: 1, borderBottomColor: colors.border},
+  band: {padding: 14, backgroundColor: getTint(colors.primary)},
   numberRow: {justifyContent: 'space-between'},
   dates: {paddingHorizontal: 14, paddingVertical: 11},
   date: {flexGrow: 1},

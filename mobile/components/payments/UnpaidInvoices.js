@@ -5,8 +5,10 @@ import {useTranslation} from 'react-i18next';
 
 import {getFamilyInvoicesQuery} from '../../src/api/familyInvoices';
 import {usePagedQuery} from '../../src/hooks/useApiQuery';
+import {AppText} from '../AppText';
 import {Callout} from '../Callout';
 import {DetailItem} from '../DetailGroup';
+import {IconTile} from '../IconTile';
 import {PreviewGroup} from '../PreviewGroup';
 
 function UnpaidInvoiceItem({invoice}) {
@@ -15,12 +17,14 @@ function UnpaidInvoiceItem({invoice}) {
   const navigation = useNavigation();
   return (
     <DetailItem
-      icon={isOverdue ? 'receipt-text-clock-outline' : 'receipt-text-outline'}
-      tone={isOverdue ? 'error' : 'primary'}
+      leading={<IconTile icon="qrcode" tone={isOverdue ? 'error' : 'primary'} />}
       title={t('unpaid.item', {total: formatMoney(totalCents), studentName})}
-      detail={t(isOverdue ? 'unpaid.overdueSince' : 'dueOn', {date: formatDate(dueDate)})}
       onPress={() => navigation.navigate('Invoice', {invoiceId: id})}
-    />
+    >
+      <AppText variant="detail" tone={isOverdue ? 'error' : 'secondaryText'}>
+        {t(isOverdue ? 'unpaid.overdueSince' : 'dueOn', {date: formatDate(dueDate)})}
+      </AppText>
+    </DetailItem>
   );
 }
 
