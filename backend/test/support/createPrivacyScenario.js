@@ -77,10 +77,19 @@ export async function createPrivacyScenario(server) {
   const session = await createGroupSessions(school, family, otherFamily);
 
   const privateValues = [
-    ...['Quentin', otherFamily.student.id, 'chickenpox', otherBilling.invoice.id],
-    ...['Ursula', otherFamily.parent.user.id, otherFamily.parent.user.email],
-    ...['Desmond', secondParent.user.id, secondParent.user.email],
-    ...['Staff only', 'Unsent draft line', draft.id],
+    'Quentin',
+    otherFamily.student.id,
+    'chickenpox',
+    otherBilling.invoice.id,
+    'Ursula',
+    otherFamily.parent.user.id,
+    otherFamily.parent.user.email,
+    'Desmond',
+    secondParent.user.id,
+    secondParent.user.email,
+    'Staff only',
+    'Unsent draft line',
+    draft.id,
   ];
   return {
     ...family,

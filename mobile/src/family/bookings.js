@@ -20,7 +20,7 @@ export function canChangeAbsence({status, outcome}) {
 }
 
 // Both dates are in the timezone of the booking's own business.
-function getDates({startsAt, timezone}) {
+function getLocalDates({startsAt, timezone}) {
   return {
     date: getLocalDate(startsAt, timezone),
     today: getLocalDate(new Date().toISOString(), timezone),
@@ -28,20 +28,20 @@ function getDates({startsAt, timezone}) {
 }
 
 export function isAttendingToday(booking) {
-  const {date, today} = getDates(booking);
+  const {date, today} = getLocalDates(booking);
   return date === today && !booking.isAbsenceReported;
 }
 
 /** `Today`, `Tomorrow`, `Wed 3 Mar` */
 export function describeBookingDay(booking) {
-  const {date, today} = getDates(booking);
+  const {date, today} = getLocalDates(booking);
   const dayKey = ['today', 'parent:tomorrow'][countDaysBetween(today, date)];
   return dayKey ? i18next.t(dayKey) : formatDay(date);
 }
 
 /** `This week`, `Next week`, `Later in March`, `April 2027` */
 function describeBookingPeriod(booking) {
-  const {date, today} = getDates(booking);
+  const {date, today} = getLocalDates(booking);
   const weekIndex = countDaysBetween(getWeekStart(today), getWeekStart(date)) / 7;
   const weekKey = ['parent:schedule.thisWeek', 'parent:schedule.nextWeek'][weekIndex];
   if (weekKey) {
