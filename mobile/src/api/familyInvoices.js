@@ -34,3 +34,7 @@ export function getFamilyInvoiceQuery(invoiceId) {
     gcTime: 0,
   };
 }
+
+export function claimPayment(invoiceId, options) {
+  return apiClient.post(`/invoices/${invoiceId}/claim-payment`, {}, options);
+}
