@@ -6,7 +6,7 @@ test('parent notifications', async ({app, server, demo, capture}) => {
   await server.runJob('sendReminders');
   await app.launch(demo.parent);
   await app.expectText('Turn on');
-  await capture('notification-prompt');
+  await capture('notification-prompt', {height: 1500});
   await app.tapButton(/^Inbox/);
   await capture('inbox-unread');
   await app.tapButton('Turn on');

@@ -5,6 +5,7 @@ import {addMinutes} from '@otterlane/domain/dates';
 
 import {createDatabasePool} from '../../src/database/createDatabasePool.js';
 import {sendReminders} from '../../src/reminders/sendReminders.js';
+import {reportAbsence} from '../support/familyFixtures.js';
 import {
   changeSession,
   createFamily,
@@ -129,6 +130,14 @@ test('a child who is excused in advance gets no reminder', async () => {
     version: session.version,
     marks: [{studentId: student.id, outcome: 'EXCUSED', previousOutcome: null}],
   });
+
+  await runReminderJob(FRIDAY_10_AM);
+
+  assert.equal(await countReminders(), 0);
+});
+
+test('a child whose absence is reported gets no reminder', async () => {
+  await reportAbsence({parent, student}, session);
 
   await runReminderJob(FRIDAY_10_AM);
 

@@ -25,17 +25,21 @@ export function InboxRow({notification}) {
       onPress={() => openNotice({notificationId: id, type, payload})}
     >
       {isUnread && <View style={styles.unreadBar} />}
-      <IconTile {...getNoticeAppearance(type)} size={40} />
+      <View style={styles.iconBackground}>
+        <IconTile {...getNoticeAppearance(type)} size={40} />
+      </View>
       <Column gap={4} isFilling>
         <AppText variant="bodyStrong">{payload.title}</AppText>
-        <AppText variant="detail" tone={isUnread ? 'text' : 'secondaryText'}>
-          {payload.body}
-        </AppText>
+        {payload.body.split('\n').map((paragraph, index) => (
+          <AppText key={index} variant="detail" tone={isUnread ? 'text' : 'secondaryText'}>
+            {paragraph}
+          </AppText>
+        ))}
         <AppText
           variant={isUnread ? 'captionStrong' : 'caption'}
           tone={isUnread ? 'primary' : 'secondaryText'}
         >
-          {isUnread ? t('inbox.unreadTime', {time}) : time}
+          {t(isUnread ? 'inbox.unreadTime' : 'inbox.time', {time})}
         </AppText>
       </Column>
     </Card>
@@ -45,6 +49,8 @@ export function InboxRow({notification}) {
 const useStyles = createStylesHook(colors => ({
   row: {flexDirection: 'row', borderRadius: 14, overflow: 'hidden'},
   unreadRow: {backgroundColor: getTint(colors.primary)},
+  // Keeps the row's tint from mixing with the icon's.
+  iconBackground: {alignSelf: 'flex-start', borderRadius: 10, backgroundColor: colors.card},
   unreadBar: {
     position: 'absolute',
     top: 0,

@@ -1,7 +1,7 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
-import {queryClient} from '../api/queryClient';
+import {isAccessError, queryClient} from '../api/queryClient';
 import {clearNotifications, syncNotifications} from '../notifications/syncNotifications';
 import {useServices} from '../services/ServicesContext';
 
@@ -10,8 +10,9 @@ const SYNC_INTERVAL_MS = 30 * 1000;
 // A paged query refetches every loaded page, so a list that is scrolled further is not polled.
 const MAX_POLLED_PAGE_COUNT = 4;
 
-function isPollable(query) {
-  return (query.state.data?.pages?.length ?? 1) <= MAX_POLLED_PAGE_COUNT;
+function isPollable({state}) {
+  const pageCount = state.data?.pages?.length ?? 1;
+  return pageCount <= MAX_POLLED_PAGE_COUNT && !isAccessError(state.error);
 }
 
 function refetchVisibleQueries() {

@@ -1,6 +1,8 @@
 // Only the native module is mocked, so notifee's own validation checks every call.
 import {AppRegistry, DeviceEventEmitter, Linking, NativeModules, Platform} from 'react-native';
 
+import {describeOnPlatform} from '../support/describeOnPlatform';
+
 const nativeModule = {
   ANDROID_API_LEVEL: 34,
   addListener: jest.fn(),
@@ -57,6 +59,19 @@ test('a reminder is scheduled under its id with an inexact alarm', async () => {
     {id: 'reminder'},
     {timestamp: Date.UTC(2027, 2, 5, 2), alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE}},
   ]);
+});
+
+describeOnPlatform('android', () => {
+  test('reminders have their own channel, which the user can silence', async () => {
+    const reminder = {type: 'REMINDER', payload: {...notice.payload, reminderId: 'reminder'}};
+
+    await localNotifications.displayNotice('reminder', reminder);
+
+    expect(nativeModule.createChannel.mock.lastCall).toMatchObject([
+      {id: 'reminders', name: 'Lesson reminders'},
+    ]);
+    expect(nativeModule.displayNotification.mock.lastCall[0].android.channelId).toBe('reminders');
+  });
 });
 
 test('scheduling a past instant rejects', async () => {
