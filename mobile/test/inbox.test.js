@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   changeSession,
@@ -55,6 +55,7 @@ test('Mark all read leaves no notice unread', async () => {
   await pressButton('Mark all read');
 
   expect(await screen.findAllByRole('button', {name: /9:00 am$/})).toHaveLength(2);
+  await waitFor(() => expect(screen.queryByText('Mark all read')).not.toBeOnTheScreen());
 });
 
 test("a row of another business opens in that business's workspace", async () => {
