@@ -7,8 +7,9 @@ import {
   createSession,
   createStudent,
 } from '../../backend/test/support/fixtures';
+import {selectWorkspace} from '../src/stores/preferencesStore';
 import {createFakeServices} from './support/createFakeServices';
-import {openTab, pressButton, pressControl, renderApp} from './support/renderApp';
+import {openTab, pressButton, renderApp} from './support/renderApp';
 import {server} from './support/server';
 
 let school;
@@ -60,11 +61,10 @@ test('Mark all read leaves no notice unread', async () => {
 
 test("a row of another business opens in that business's workspace", async () => {
   await cancelCoachSession('Ava Lim');
-  await coach.post('/businesses', {...school.business, name: 'Second Swim'});
+  const secondBusiness = await coach.post('/businesses', {...school.business, name: 'Second Swim'});
   await renderApp(coach);
-  await openTab('More');
-  await pressButton(/My settings/);
-  await pressControl('radio', /Second Swim/);
+  await screen.findByText('Hello, Daniel Ong');
+  selectWorkspace(secondBusiness.id);
   await screen.findByText('Mon 1 Mar · Second Swim');
   await pressButton('Inbox, 1 unread');
 
