@@ -67,3 +67,20 @@ test('marks that were not saved', async ({app, network, demo, capture}) => {
   await app.expectText('Got it');
   await capture('offline-rejected');
 });
+
+test('a parent offline', async ({app, network, demo, capture, server}) => {
+  await app.launch(demo.parent);
+  await network.disconnect();
+  server.clock.setInstant('2027-03-02T08:00:00+08:00');
+  await app.restart();
+  await capture('offline-parent-home');
+});
+
+test('a poor connection', async ({app, demo, capture}) => {
+  await app.launch(demo.coach);
+  await app.page.route('**/attendance', route => route.abort());
+  await app.tapButton('Attended');
+  await app.tapButton('Dismiss');
+  await app.expectText('Retry');
+  await capture('offline-unreachable');
+});

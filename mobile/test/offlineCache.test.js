@@ -8,7 +8,7 @@ import {
 } from '../../backend/test/support/fixtures';
 import {limitStoredQueries} from '../src/offline/limitStoredQueries';
 import {coldStartOffline, readStoredText, setOnline} from './support/offline';
-import {openTab, pressButton} from './support/renderApp';
+import {fillField, openTab, pressButton} from './support/renderApp';
 import {server} from './support/server';
 
 describe('after a cold start with no network', () => {
@@ -38,6 +38,24 @@ describe('after a cold start with no network', () => {
     await openTab('Students');
 
     expect(await screen.findByText('Ava Lim')).toBeOnTheScreen();
+  });
+
+  test('a search says that it needs a connection, and does not show the unfiltered list', async () => {
+    await createStudent(school);
+    await coldStartOffline(school.owner);
+    await openTab('Students');
+
+    await fillField('Search students', 'Ben');
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  });
+
+  test('a lesson cannot be cancelled', async () => {
+    await createSession(school, [await createStudent(school)]);
+
+    await coldStartOffline(school.owner);
+
+    expect(await screen.findByRole('button', {name: 'Cancelled'})).toBeDisabled();
   });
 
   test('a schedule cannot be saved, and the form says why', async () => {

@@ -45,11 +45,8 @@ async function markOffline(client) {
 
 async function markAsCoachOffline() {
   const coach = await createCoach(school);
-  await createSession(school, [student], {coachMembershipId: coach.membership.id});
-  return {
-    membershipPath: `/memberships/${coach.membership.id}`,
-    services: await markOffline(coach),
-  };
+  const session = await createSession(school, [student], {coachMembershipId: coach.membership.id});
+  return {coach, session, services: await markOffline(coach)};
 }
 
 async function startSignOut() {
@@ -148,14 +145,25 @@ test('a mark on a cancelled lesson cannot be applied', async () => {
 });
 
 test('a deactivated coach is told which marks were not saved', async () => {
-  const {membershipPath, services} = await markAsCoachOffline();
-  await school.owner.post(`${membershipPath}/deactivate`, {});
+  const {coach, services} = await markAsCoachOffline();
+  await school.owner.post(`/memberships/${coach.membership.id}/deactivate`, {});
 
   await setOnline(services, true);
 
   expect(await screen.findByLabelText("1 mark wasn't saved")).toHaveTextContent(
     /Mon 1 Mar, 4:00 pm.*You no longer have access to this business.*Ava Lim.*Attended/,
   );
+});
+
+test('a lesson that went to another coach leaves Home when its mark is refused', async () => {
+  const {session, services} = await markAsCoachOffline();
+  const assignment = {coachMembershipId: school.owner.membership.id, scope: 'THIS_ONLY'};
+  await changeSession(school.owner, session, 'assign-coach', assignment);
+  await setOnline(services, true);
+
+  await pressButton('Got it');
+
+  expect(await screen.findByText('No lessons today')).toBeOnTheScreen();
 });
 
 test('signing out with a pending mark warns first', async () => {

@@ -34,7 +34,9 @@ function NextPageState({query}) {
  * replaces the query's own items when the screen adds headings or filters them. Items have an `id`.
  */
 export function PagedList({query, items = query.data, renderItem, header, emptyState, ...props}) {
-  const isLoaded = hasVisibleData(query);
+  // Offline, the previous search or filter's items would stay on screen as if they were this one's.
+  const hasStalePlaceholder = query.isPlaceholderData && query.isPaused;
+  const isLoaded = hasVisibleData(query) && !hasStalePlaceholder;
   return (
     <FlatList
       data={isLoaded ? items : []}

@@ -22,9 +22,7 @@ export function NotFoundState() {
 
 /** Cached data stays on screen after a failed refresh, unless the server has refused it. */
 export function hasVisibleData(query) {
-  // Offline, the previous search or filter's result would stay on screen as if it were this one's.
-  const hasStalePlaceholder = query.isPlaceholderData && query.isPaused;
-  return query.data !== undefined && !hasStalePlaceholder && !isAccessError(query.error);
+  return query.data !== undefined && !isAccessError(query.error);
 }
 
 /** The loading, offline, no-access or error state of a query without visible data. */

@@ -1,14 +1,12 @@
 import {useEffect} from 'react';
 
 import {reviewMarks} from '../../components/offline/reviewMarks';
-import {listRefusedEntries} from '../offline/queueEntries';
+import {hasNewRefusal} from '../offline/queueEntries';
 import {useAttendanceQueueStore} from '../stores/attendanceQueueStore';
 import {useSheetStore} from '../stores/sheetStore';
 
 function handleQueueChange(state, previousState) {
-  const hasNewRefusal =
-    listRefusedEntries(state.entries).length > listRefusedEntries(previousState.entries).length;
-  if (hasNewRefusal && !useSheetStore.getState().sheet) {
+  if (hasNewRefusal(state.entries, previousState.entries) && !useSheetStore.getState().sheet) {
     reviewMarks();
   }
 }

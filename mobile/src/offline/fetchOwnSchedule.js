@@ -17,10 +17,10 @@ async function fetchAllItems({queryFn}) {
   return items;
 }
 
-function splitDays(firstDate, daysPerRange) {
+function splitFilter(filter, daysPerRange) {
   return Array.from({length: DAY_COUNT / daysPerRange}, (unused, index) => {
-    const from = addDays(firstDate, index * daysPerRange);
-    return {from, to: addDays(from, daysPerRange - 1)};
+    const from = addDays(filter.from, index * daysPerRange);
+    return {...filter, from, to: addDays(from, daysPerRange - 1)};
   });
 }
 
@@ -28,35 +28,45 @@ function isInRange(date, {from, to}) {
   return date >= from && date <= to;
 }
 
+async function fetchSessionLists(business, wholeFilter) {
+  const sessions = await fetchAllItems(getSessionsQuery(business.id, wholeFilter));
+  const dates = sessions.map(session => getLocalDate(session.startsAt, business.timezone));
+  return [...splitFilter(wholeFilter, 1), ...splitFilter(wholeFilter, 7)].map(filter => {
+    const items = sessions.filter((session, index) => isInRange(dates[index], filter));
+    const data = {pages: [{items, nextCursor: null}], pageParams: [null]};
+    return {queryKey: getSessionsQuery(business.id, filter).queryKey, data};
+  });
+}
+
+async function fetchWeekCounts(business, wholeFilter) {
+  const dayCounts = await fetchAllItems(getSessionCountsQuery(business.id, wholeFilter));
+  return splitFilter(wholeFilter, 7).map(filter => {
+    const data = {items: dayCounts.filter(({date}) => isInRange(date, filter)), nextCursor: null};
+    return {queryKey: getSessionCountsQuery(business.id, filter).queryKey, data};
+  });
+}
+
+export function canSeeTeam(membership) {
+  return membership.business.hasTeam && hasPermission(membership, 'manageSchedule');
+}
+
 /**
  * Fetches the coach's own sessions once, and returns `{queryKey, data}` for each day and week
  * that Home and the calendar can ask for.
  */
 export async function fetchOwnSchedule(membership) {
-  const {id: businessId, timezone, hasTeam} = membership.business;
-  // The unfiltered list is the coach's own, unless they schedule for a team.
-  const canSeeTeam = hasTeam && hasPermission(membership, 'manageSchedule');
-  const coachMembershipId = canSeeTeam ? membership.id : null;
-  const firstDate = getWeekStart(getLocalDate(new Date().toISOString(), timezone));
-  const listFilters = daysPerRange =>
-    splitDays(firstDate, daysPerRange).map(range => ({...range, coachMembershipId}));
-
-  const [wholeFilter] = listFilters(DAY_COUNT);
-  const [sessions, dayCounts] = await Promise.all([
-    fetchAllItems(getSessionsQuery(businessId, wholeFilter)),
-    fetchAllItems(getSessionCountsQuery(businessId, wholeFilter)),
+  const {business} = membership;
+  const from = getWeekStart(getLocalDate(new Date().toISOString(), business.timezone));
+  const defaultFilter = {from, to: addDays(from, DAY_COUNT - 1), coachMembershipId: null};
+  // The default list is the coach's own, unless they schedule for a team.
+  const ownFilter = {
+    ...defaultFilter,
+    coachMembershipId: canSeeTeam(membership) ? membership.id : null,
+  };
+  const results = await Promise.all([
+    fetchSessionLists(business, ownFilter),
+    fetchWeekCounts(business, ownFilter),
+    canSeeTeam(membership) ? fetchWeekCounts(business, defaultFilter) : [],
   ]);
-
-  const sessionResults = [...listFilters(1), ...listFilters(7)].map(filter => {
-    const items = sessions.filter(({startsAt}) =>
-      isInRange(getLocalDate(startsAt, timezone), filter),
-    );
-    const data = {pages: [{items, nextCursor: null}], pageParams: [null]};
-    return {queryKey: getSessionsQuery(businessId, filter).queryKey, data};
-  });
-  const countResults = listFilters(7).map(filter => {
-    const data = {items: dayCounts.filter(({date}) => isInRange(date, filter)), nextCursor: null};
-    return {queryKey: getSessionCountsQuery(businessId, filter).queryKey, data};
-  });
-  return [...sessionResults, ...countResults];
+  return results.flat();
 }

@@ -10,6 +10,7 @@ import {
 import {createAttendanceQueue} from './createAttendanceQueue';
 import {hasLostAccess} from './hasLostAccess';
 import {prefetchQueries} from './prefetchQueries';
+import {hasNewRefusal} from './queueEntries';
 import {storeSession} from './sessionCache';
 import {startSavingCache} from './storedCache';
 
@@ -32,6 +33,13 @@ function discardCachedData() {
 
 function replayMarks() {
   getAttendanceQueue()?.replayEntries();
+}
+
+// A refused mark shows that the cached schedule is out of date.
+function refreshAfterRefusal(state, previousState) {
+  if (hasNewRefusal(state.entries, previousState.entries)) {
+    queryClient.invalidateQueries();
+  }
 }
 
 function openAttendanceQueue(storage, userId) {
@@ -78,6 +86,7 @@ export function startOfflineSync(storage) {
     subscribeToAccount(storage),
     onlineManager.subscribe(replayMarks),
     focusManager.subscribe(replayMarks),
+    useAttendanceQueueStore.subscribe(refreshAfterRefusal),
     closeAttendanceQueue,
   ];
 }

@@ -1,7 +1,7 @@
 import {hashKey, onlineManager} from '@tanstack/react-query';
 
 import {queryClient} from '../api/queryClient';
-import {fetchOfflineData} from './fetchOfflineData';
+import {requestOfflineData} from './requestOfflineData';
 
 /** Its data is the hashes of the prefetched queries. A write invalidates it, like any query. */
 export const PREFETCH_QUERY_KEY = ['prefetch'];
@@ -23,10 +23,15 @@ function storeResult({queryKey, data}, requestedAt) {
 
 async function runPrefetch(account, signal) {
   const requestedAt = Date.now();
-  const results = await fetchOfflineData(account);
+  const settlements = await Promise.allSettled(requestOfflineData(account));
+  const results = settlements.flatMap(settlement => settlement.value ?? []);
   // Clearing the cache aborts `signal`, so a late result cannot reach the next user.
   if (!signal.aborted) {
     results.forEach(result => storeResult(result, requestedAt));
+  }
+  const failure = settlements.find(settlement => settlement.status === 'rejected');
+  if (failure) {
+    throw failure.reason;
   }
   return results.map(result => hashKey(result.queryKey));
 }

@@ -20,6 +20,10 @@ export function listRefusedEntries(entries) {
   return entries.filter(entry => entry.status !== 'PENDING');
 }
 
+export function hasNewRefusal(entries, previousEntries) {
+  return listRefusedEntries(entries).length > listRefusedEntries(previousEntries).length;
+}
+
 /** Returns the oldest pending entry whose session has no conflict and is not deferred. */
 export function findSendableEntry(entries, deferredSessionIds) {
   const conflicts = entries.filter(entry => entry.status === 'CONFLICT');
