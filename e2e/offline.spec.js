@@ -80,7 +80,7 @@ test("offline the next day, a parent sees their child's schedule", async ({
 
   await app.openTab('Schedule');
 
-  await app.expectText(/10:00 – 10:45 am/);
+  await app.expectText('Sat 6 Mar, 10:00 am');
 });
 
 for (const role of ['owner', 'parent']) {
@@ -94,7 +94,7 @@ for (const role of ['owner', 'parent']) {
     await startOfflineNextMorning(app, network, role === 'owner' ? school.owner : parent);
     await app.openTab('Invoices');
 
-    await app.tapButton(/INV-2027-0001/);
+    await app.tapButton(/Ava Lim/);
 
     await app.expectText('Private lesson');
   });
