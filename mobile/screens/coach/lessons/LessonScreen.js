@@ -43,8 +43,10 @@ function LessonHeading({session, timezone}) {
 
 function LessonDetails({savedSession}) {
   const {t} = useTranslation('lessons');
-  const {business, hasPermission} = useWorkspace();
+  const {business, membership, hasPermission} = useWorkspace();
   const session = useQueuedMarks(savedSession);
+  // A business without a team can still have the past sessions of a deactivated coach.
+  const showsCoach = business.hasTeam || session.coachMembershipId !== membership.id;
   return (
     <ScrollScreen>
       <LessonHeading session={session} timezone={business.timezone} />
@@ -58,7 +60,7 @@ function LessonDetails({savedSession}) {
       )}
       <RosterGroup session={session} />
       <DetailGroup title={t('detail.details')}>
-        {business.hasTeam && <LessonCoachItem session={session} />}
+        {showsCoach && <LessonCoachItem session={session} />}
         <DetailItem
           icon="map-marker-outline"
           label={t('fields.location')}
