@@ -1,11 +1,10 @@
-// A session here is `{id, date, startsAt, endsAt, location}`, plus `studentIds` when it needs a
-// coach. A candidate is a coach as `{id, name, sessions, timeOff, taughtStudentIds,
-// weekSessionCount}`, where `sessions` are those that they already teach on the dates in question.
+// A session here is `{id, date, startsAt, endsAt, location}`. One that needs a coach also has
+// `studentIds` and `endDate`. A candidate is a coach as `{id, name, sessionsByDate, timeOff,
+// taughtStudentIds, weekSessionCount}`, where `sessionsByDate` is a Map of what they already teach.
 import {listUniqueValues} from './collections.js';
-import {addMinutes} from './dates.js';
 
 /** A shorter gap between sessions at two locations leaves too little time to travel. */
-const MIN_TRAVEL_MINUTES = 30;
+const MIN_TRAVEL_MS = 30 * 60 * 1000;
 
 function isOverlapping(first, second) {
   return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
@@ -15,31 +14,39 @@ function isSameLocation(first, second) {
   return first.location.toLowerCase() === second.location.toLowerCase();
 }
 
+function listDaySessions({sessionsByDate}, {date, endDate}) {
+  const sessions = sessionsByDate.get(date) ?? [];
+  return endDate === date ? sessions : [...sessions, ...(sessionsByDate.get(endDate) ?? [])];
+}
+
 function findConflict(candidate, session) {
   const {date} = session;
   if (candidate.timeOff.some(({startDate, endDate}) => startDate <= date && date <= endDate)) {
     return {type: 'TIME_OFF', date, session: null};
   }
-  const overlappingSession = candidate.sessions.find(other => isOverlapping(other, session));
+  const overlappingSession = listDaySessions(candidate, session).find(other =>
+    isOverlapping(other, session),
+  );
   return overlappingSession && {type: 'COACH', date, session: overlappingSession};
+}
+
+function getGapMs(first, second) {
+  const [earlier, later] = first.startsAt < second.startsAt ? [first, second] : [second, first];
+  return Date.parse(later.startsAt) - Date.parse(earlier.endsAt);
 }
 
 function findTravelLocation(session, daySessions) {
   if (session.location === '') {
     return undefined;
   }
-  const travelRange = {
-    startsAt: addMinutes(session.startsAt, -MIN_TRAVEL_MINUTES),
-    endsAt: addMinutes(session.endsAt, MIN_TRAVEL_MINUTES),
-  };
   return daySessions.find(
-    other => isOverlapping(other, travelRange) && !isSameLocation(other, session),
+    other => !isSameLocation(other, session) && getGapMs(other, session) < MIN_TRAVEL_MS,
   )?.location;
 }
 
 function checkAvailability(candidate, sessions) {
   const checks = sessions.map(session => {
-    const daySessions = candidate.sessions.filter(other => other.date === session.date);
+    const daySessions = listDaySessions(candidate, session);
     return {
       conflict: findConflict(candidate, session),
       travelLocation: findTravelLocation(session, daySessions),
@@ -77,9 +84,13 @@ export function rankCandidates(candidates, sessions) {
 }
 
 function addSession(candidate, session) {
+  const sessionsByDate = new Map(candidate.sessionsByDate);
+  for (const date of listUniqueValues([session.date, session.endDate])) {
+    sessionsByDate.set(date, [...(sessionsByDate.get(date) ?? []), session]);
+  }
   return {
     ...candidate,
-    sessions: [...candidate.sessions, session],
+    sessionsByDate,
     weekSessionCount: candidate.weekSessionCount + 1,
   };
 }

@@ -8,6 +8,7 @@ import {
   proposeSubstitutes,
   rankCandidates,
 } from '../src/coachAvailability.js';
+import {groupByKey} from '../src/collections.js';
 import {addHours} from '../src/dates.js';
 
 function buildSession(startHour, fields) {
@@ -15,6 +16,7 @@ function buildSession(startHour, fields) {
   return {
     id: `session-${startHour}`,
     date: '2027-03-01',
+    endDate: '2027-03-01',
     startsAt,
     endsAt: addHours(startsAt, 1),
     location: 'Bishan Pool',
@@ -23,11 +25,11 @@ function buildSession(startHour, fields) {
   };
 }
 
-function buildCandidate(name, fields) {
+function buildCandidate(name, {sessions = [], ...fields} = {}) {
   return {
     id: name,
     name,
-    sessions: [],
+    sessionsByDate: groupByKey(sessions, session => session.date),
     timeOff: [],
     taughtStudentIds: [],
     weekSessionCount: 0,
@@ -72,6 +74,17 @@ test('a back-to-back session is not a conflict', () => {
   const [{firstConflict}] = rankCandidates([candidate], [buildSession(10)]);
 
   assert.equal(firstConflict, null);
+});
+
+test("a session that crosses midnight conflicts with the next day's session", () => {
+  const candidate = buildCandidate('A', {sessions: [buildSession(24, {date: '2027-03-02'})]});
+
+  const [{firstConflict}] = rankCandidates(
+    [candidate],
+    [buildSession(23.5, {endDate: '2027-03-02'})],
+  );
+
+  assert.equal(firstConflict.session.id, 'session-24');
 });
 
 test('a coach without time to travel ranks last among the free coaches', () => {

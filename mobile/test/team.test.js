@@ -30,7 +30,8 @@ async function openFirstLesson(client) {
 async function openTimeOffForm() {
   await renderApp(school.owner);
   await pressButton('Cover a coach');
-  await pressButton(/Daniel Ong.*1 lesson/);
+  await screen.findByText('Who is away?');
+  await pressButton(/Daniel Ong/);
   await screen.findByText('1 lesson to cover');
 }
 
@@ -79,8 +80,9 @@ test('a lesson shows who changed its coach and when', async () => {
 test('a substituted lesson can be given back to its regular coach', async () => {
   await assignCoach(school, sessions[0], nurul);
   await openFirstLesson(school.owner);
-
   await pressButton(/Give back to Daniel Ong/);
+
+  await pressButton('Back to regular coach');
 
   expect(await screen.findByText('Assigned to Daniel Ong')).toBeOnTheScreen();
 });

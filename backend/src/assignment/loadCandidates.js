@@ -3,22 +3,22 @@ import {addMinutes, getLocalDate, getWeekStart} from '@otterlane/domain/dates';
 
 import {listActiveCoaches, listSessionsOnDates, listTaughtStudents} from './availabilitySql.js';
 
+function addDates(record, timezone) {
+  const endsAt = addMinutes(record.startsAt, record.durationMin);
+  const date = getLocalDate(record.startsAt, timezone);
+  return {...record, endsAt, date, endDate: getLocalDate(endsAt, timezone)};
+}
+
 /**
  * Returns the `candidates` and `sessions` that the functions of coachAvailability take. `records`
  * are in time order and need not be stored. Their own stored rows do not make a coach busy.
  */
 export async function loadCandidates(database, context, records) {
   const {timezone} = context.business;
-  const sessions = records.map(record => ({
-    ...record,
-    date: getLocalDate(record.startsAt, timezone),
-    endsAt: addMinutes(record.startsAt, record.durationMin),
-  }));
+  const sessions = records.map(record => addDates(record, timezone));
   const sessionIds = new Set(sessions.map(session => session.id));
   const studentIds = listUniqueValues(sessions.flatMap(session => session.studentIds));
-  const dates = listUniqueValues(
-    sessions.flatMap(({date, endsAt}) => [date, getLocalDate(endsAt, timezone)]),
-  );
+  const dates = listUniqueValues(sessions.flatMap(({date, endDate}) => [date, endDate]));
 
   const coaches = await listActiveCoaches(
     database,
@@ -34,7 +34,7 @@ export async function loadCandidates(database, context, records) {
 
   const candidates = coaches.map(coach => ({
     ...coach,
-    sessions: sessionsByCoach.get(coach.id) ?? [],
+    sessionsByDate: groupByKey(sessionsByCoach.get(coach.id) ?? [], session => session.date),
     taughtStudentIds:
       taughtStudents.find(row => row.coachMembershipId === coach.id)?.studentIds ?? [],
   }));

@@ -69,15 +69,11 @@ export async function listSessionCoachNames(school, dateRange) {
 }
 
 /** Adds `Coach 01` and onwards, each with one session on Monday 1 March 2027. */
-export function createLargeTeam(school, coachCount) {
-  const numbers = Array.from({length: coachCount}, (unused, index) =>
-    `${index + 1}`.padStart(2, '0'),
-  );
-  return Promise.all(
-    numbers.map(async number => {
-      const coach = await createCoach(school, {name: `Coach ${number}`});
-      const student = await createStudent(school, {name: `Student ${number}`});
-      await createCoachSession(school, coach, [student], '16:00');
-    }),
-  );
+export async function createLargeTeam(school, coachCount) {
+  for (let number = 1; number <= coachCount; number++) {
+    const suffix = String(number).padStart(2, '0');
+    const coach = await createCoach(school, {name: `Coach ${suffix}`});
+    const student = await createStudent(school, {name: `Student ${suffix}`});
+    await createCoachSession(school, coach, [student], '16:00');
+  }
 }

@@ -1,7 +1,6 @@
 import {formatInstant} from '@otterlane/domain/dateFormats';
 import {useTranslation} from 'react-i18next';
 
-import {useAssignCoach} from '../../src/hooks/useAssignCoach';
 import {useIsOnline} from '../../src/hooks/useIsOnline';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {openSheet} from '../../src/stores/sheetStore';
@@ -9,21 +8,6 @@ import {AppText} from '../AppText';
 import {Avatar} from '../Avatar';
 import {DetailItem} from '../DetailGroup';
 import {AssignCoachSheet} from '../team/AssignCoachSheet';
-
-function RegularCoachItem({session}) {
-  const {t} = useTranslation('team');
-  const save = useAssignCoach(session.id);
-  const {version, regularCoachMembershipId: coachMembershipId, regularCoachName: name} = session;
-  return (
-    <DetailItem
-      icon="undo"
-      title={t('assign.returnTo', {name})}
-      detail={t('assign.returnDetail')}
-      isDisabled={save.isPending}
-      onPress={() => save.submit({version, coachMembershipId, scope: 'THIS_ONLY'})}
-    />
-  );
-}
 
 /** A session's coach and their last change, with the ways to change them again. */
 export function LessonCoachItem({session}) {
@@ -34,6 +18,8 @@ export function LessonCoachItem({session}) {
     useIsOnline() &&
     hasPermission('manageSchedule') &&
     !['CANCELLED', 'COMPLETED'].includes(status);
+  const openAssignSheet = initialCoachId =>
+    openSheet(AssignCoachSheet, {initialSession: session, initialCoachId});
   return (
     <>
       <DetailItem
@@ -58,11 +44,15 @@ export function LessonCoachItem({session}) {
             </AppText>
           )
         }
-        onPress={
-          canAssign ? () => openSheet(AssignCoachSheet, {initialSession: session}) : undefined
-        }
+        onPress={canAssign ? openAssignSheet : undefined}
       />
-      {canAssign && regularCoachName && <RegularCoachItem session={session} />}
+      {canAssign && regularCoachName && (
+        <DetailItem
+          icon="undo"
+          title={t('assign.returnTo', {name: regularCoachName})}
+          onPress={() => openAssignSheet(session.regularCoachMembershipId)}
+        />
+      )}
     </>
   );
 }

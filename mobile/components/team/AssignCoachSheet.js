@@ -3,12 +3,13 @@ import {assignCoachSchema} from '@otterlane/domain/schemas/assignment';
 import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {getSessionAvailabilityQuery} from '../../src/api/assignment';
+import {assignCoach, getSessionAvailabilityQuery} from '../../src/api/assignment';
 import {getSessionQuery} from '../../src/api/sessions';
 import {useApiQuery} from '../../src/hooks/useApiQuery';
-import {useAssignCoach} from '../../src/hooks/useAssignCoach';
+import {useSave} from '../../src/hooks/useSave';
 import {useEditForm} from '../../src/hooks/useSchemaForm';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {displayToast} from '../../src/stores/toastStore';
 import {SubmitButton} from '../form/SubmitButton';
 import {ScopeField} from '../lessons/LessonFields';
 import {SheetBody} from '../sheets/SheetBody';
@@ -25,15 +26,15 @@ function getAssignmentType(session, coachMembershipId, scope) {
   return coachMembershipId === session.regularCoachMembershipId ? 'REGULAR' : 'SUBSTITUTE';
 }
 
-/** For openSheet. Changes the coach of a session without moving it. */
-export function AssignCoachSheet({initialSession, onClose}) {
+/** For openSheet. Changes the coach of a session without moving it. `initialCoachId` is optional. */
+export function AssignCoachSheet({initialSession, initialCoachId, onClose}) {
   const {t} = useTranslation('team');
   // After a version conflict, the sheet shows and submits the refreshed session.
   const session = useApiQuery(getSessionQuery(initialSession.id)).data ?? initialSession;
   const time = formatInstant(session.startsAt, useWorkspace().business.timezone);
   const form = useEditForm(assignCoachSchema, {
     version: session.version,
-    coachMembershipId: session.coachMembershipId,
+    coachMembershipId: initialCoachId ?? session.coachMembershipId,
     scope: 'THIS_ONLY',
   });
   const [selectedId, scope] = useWatch({
@@ -41,7 +42,17 @@ export function AssignCoachSheet({initialSession, onClose}) {
     name: ['coachMembershipId', 'scope'],
   });
   const assignmentType = getAssignmentType(session, selectedId, scope);
-  const save = useAssignCoach(session.id, onClose);
+  const save = useSave({
+    request: (input, options) => assignCoach(session.id, input, options),
+    onSuccess: ({coachName: name, conflicts}) => {
+      displayToast(
+        conflicts.length > 0
+          ? {message: t('assign.doneWithConflict', {name}), tone: 'warning'}
+          : {message: t('assign.done', {name})},
+      );
+      onClose();
+    },
+  });
 
   return (
     <FormProvider {...form}>
@@ -60,6 +71,8 @@ export function AssignCoachSheet({initialSession, onClose}) {
         <CoachPicker
           queryDefinition={getSessionAvailabilityQuery(session.id, scope)}
           selectedId={selectedId}
+          currentId={session.coachMembershipId}
+          pinnedId={initialCoachId}
           onSelect={id => form.setValue('coachMembershipId', id, {shouldDirty: true})}
         />
       </SheetBody>

@@ -1,4 +1,4 @@
-import {formatDay, formatInstantTime} from '@otterlane/domain/dateFormats';
+import {formatDateAs, formatDay, formatInstantTime} from '@otterlane/domain/dateFormats';
 import {formatList} from '@otterlane/domain/textFormats';
 import {useTranslation} from 'react-i18next';
 
@@ -7,8 +7,6 @@ import {AppText} from '../AppText';
 import {Row} from '../layout/Flex';
 import {StatusChip} from '../StatusChip';
 import {CONFLICT_APPEARANCE, TIME_OFF_APPEARANCE} from './appearances';
-
-const MAX_LISTED_DATES = 6;
 
 const APPEARANCES = {
   FREE: {icon: 'check', tone: 'success'},
@@ -23,15 +21,14 @@ export function AvailabilityChip({conflictType}) {
   return <StatusChip label={t(`availability.${status}`)} {...APPEARANCES[status]} />;
 }
 
-function ConflictText({coach: {firstConflict, conflictDates}}) {
+function ConflictText({coach: {firstConflict, conflictDates}, isExpanded}) {
   const {t} = useTranslation('team');
   const {timezone} = useWorkspace().business;
   const {type, date, startsAt, location, studentNames} = firstConflict;
-  const unlistedCount = conflictDates.length - MAX_LISTED_DATES;
-  const otherDays = [
-    ...conflictDates.slice(1, MAX_LISTED_DATES).map(formatDay),
-    unlistedCount > 0 && t('availability.moreDates', {count: unlistedCount}),
-  ].filter(Boolean);
+  const otherDays = conflictDates.slice(1).map(otherDate => formatDateAs(otherDate, 'D MMM'));
+  const otherDaysText = isExpanded
+    ? t('lessons:conflict.otherDays', {days: formatList(otherDays)})
+    : t('availability.otherDates', {count: otherDays.length});
   return (
     <AppText variant="detail" tone="secondaryText">
       {t(`availability.conflict.${type}`, {
@@ -40,7 +37,7 @@ function ConflictText({coach: {firstConflict, conflictDates}}) {
         names: formatList(studentNames),
         location,
       })}
-      {otherDays.length > 0 && ` ${t('lessons:conflict.otherDays', {days: formatList(otherDays)})}`}
+      {otherDays.length > 0 && ` ${otherDaysText}`}
     </AppText>
   );
 }
@@ -67,18 +64,29 @@ function FreeCoachNotes({coach: {hasTaughtStudents, isAtLocation, travelLocation
   );
 }
 
-/** The lines under a coach's name in the picker. `coach` is an item of an availability query. */
-export function CoachAvailability({coach}) {
+/**
+ * The lines under a coach's name in the picker. `coach` is an item of an availability query, and
+ * `isExpanded` lists every date on which they have a conflict.
+ */
+export function CoachAvailability({coach, isCurrent, isExpanded}) {
   const {t} = useTranslation('team');
   return (
     <>
       <Row gap={6} isWrapping>
-        <AvailabilityChip conflictType={coach.firstConflict?.type} />
+        {isCurrent && !coach.firstConflict ? (
+          <StatusChip label={t('availability.current')} />
+        ) : (
+          <AvailabilityChip conflictType={coach.firstConflict?.type} />
+        )}
         <AppText variant="detail" tone="secondaryText">
           {t('availability.weekCount', {count: coach.weekSessionCount})}
         </AppText>
       </Row>
-      {coach.firstConflict ? <ConflictText coach={coach} /> : <FreeCoachNotes coach={coach} />}
+      {coach.firstConflict ? (
+        <ConflictText coach={coach} isExpanded={isExpanded} />
+      ) : (
+        <FreeCoachNotes coach={coach} />
+      )}
     </>
   );
 }

@@ -6,12 +6,25 @@ import {CoachSearchList} from './CoachSearchList';
 
 /**
  * Lists the coaches of an availability `queryDefinition`, best match first. Calls `onSelect` with a
- * coach's id, or with null for `nullOption` (`{title, detail, icon}`).
+ * coach's id, or with null for `nullOption` (`{title, detail, icon}`). `currentId` already teaches
+ * the sessions. `pinnedId` is listed first, so that a default selection is never out of view.
  */
-export function CoachPicker({queryDefinition, selectedId, excludedId, nullOption, onSelect}) {
+export function CoachPicker({
+  queryDefinition,
+  selectedId,
+  currentId,
+  pinnedId,
+  excludedId,
+  nullOption,
+  onSelect,
+}) {
   const availabilityQuery = useApiQuery(queryDefinition, {
-    select: ({items}) => ({items: items.filter(coach => coach.id !== excludedId)}),
-    // A cached ranking would reorder under the user's finger once it is refreshed.
+    select: ({items}) => ({
+      items: items
+        .filter(coach => coach.id !== excludedId)
+        .sort((first, second) => Number(second.id === pinnedId) - Number(first.id === pinnedId)),
+    }),
+    // A cached ranking would reorder while the user is choosing, once it is refreshed.
     gcTime: 0,
   });
   const getRowProps = id => ({isSelected: id === selectedId, onPress: () => onSelect(id)});
@@ -21,7 +34,11 @@ export function CoachPicker({queryDefinition, selectedId, excludedId, nullOption
       header={nullOption && <CoachRow {...nullOption} {...getRowProps(null)} />}
       renderCoach={coach => (
         <CoachRow coach={coach} {...getRowProps(coach.id)}>
-          <CoachAvailability coach={coach} />
+          <CoachAvailability
+            coach={coach}
+            isCurrent={coach.id === currentId}
+            isExpanded={coach.id === selectedId}
+          />
         </CoachRow>
       )}
     />

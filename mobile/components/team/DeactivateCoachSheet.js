@@ -12,7 +12,8 @@ import {CoachPicker} from './CoachPicker';
 
 export function DeactivateCoachSheet({member, onClose}) {
   const {t} = useTranslation('team');
-  const [replacementMembershipId, selectReplacement] = useState(useWorkspace().membership.id);
+  const ownerId = useWorkspace().membership.id;
+  const [replacementMembershipId, selectReplacement] = useState(ownerId);
   const {id, name, upcomingSessionCount} = member;
   const hasSessions = upcomingSessionCount > 0;
   const save = useSave({
@@ -43,6 +44,7 @@ export function DeactivateCoachSheet({member, onClose}) {
           <CoachPicker
             queryDefinition={getReplacementsQuery(id)}
             selectedId={replacementMembershipId}
+            pinnedId={ownerId}
             onSelect={selectReplacement}
           />
         </>

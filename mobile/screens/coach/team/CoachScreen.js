@@ -41,10 +41,13 @@ export function CoachScreen({route}) {
           >
             <MemberStatusChips member={member} />
           </Hero>
+          {member.status !== 'ACTIVE' && <MemberActions member={member} />}
           {member.status !== 'INVITED' && <TaughtHours taughtMinutes={member.taughtMinutes} />}
           {member.status === 'ACTIVE' && <MemberSchedule membershipId={member.id} />}
           {member.role === 'COACH' && !member.hasLeft && <MemberPermissions member={member} />}
-          {member.role === 'COACH' && <MemberActions member={member} />}
+          {member.role === 'COACH' && member.status === 'ACTIVE' && (
+            <MemberActions member={member} />
+          )}
         </ScrollScreen>
       )}
     </QueryState>
