@@ -28,6 +28,9 @@ CREATE TABLE memberships (
   permissions jsonb NOT NULL,
   status text NOT NULL CHECK (status IN ('INVITED', 'ACTIVE', 'DEACTIVATED')),
   color_index integer NOT NULL DEFAULT 0,
+  -- True while the Owner has offered the business to this coach.
+  is_transfer_offered boolean NOT NULL DEFAULT false
+    CHECK (status = 'ACTIVE' OR NOT is_transfer_offered),
   invitation_resent_at timestamptz,
   created_at timestamptz NOT NULL,
   UNIQUE (user_id, business_id),
@@ -35,10 +38,15 @@ CREATE TABLE memberships (
 );
 CREATE UNIQUE INDEX ON memberships (business_id, email) WHERE former_user_id IS NULL;
 CREATE UNIQUE INDEX memberships_owner_key ON memberships (business_id) WHERE role = 'OWNER';
+CREATE UNIQUE INDEX ON memberships (business_id) WHERE is_transfer_offered;
 CREATE INDEX ON memberships (email) WHERE status = 'INVITED';
 
 -- Memberships with the name to display, which is the invited email until the user gives a name.
 CREATE VIEW coaches AS
-SELECT memberships.*, COALESCE(NULLIF(users.name, ''), memberships.email) AS name
+SELECT memberships.*,
+  CASE
+    WHEN users.deleted_at IS NOT NULL THEN 'Former coach'
+    ELSE COALESCE(NULLIF(users.name, ''), memberships.email)
+  END AS name
 FROM memberships
 LEFT JOIN users ON users.id = COALESCE(memberships.user_id, memberships.former_user_id);

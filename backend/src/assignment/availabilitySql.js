@@ -45,12 +45,14 @@ export function listSessionsOnDates(database, {business}, dates) {
 
 /** Lists each coach with those of `studentIds` who have attended one of their sessions. */
 export function listTaughtStudents(database, studentIds) {
+  // Unlike a join, the subquery always reads sessions by primary key, whatever the row estimate.
   return queryRows(
     database,
-    sql`SELECT s.coach_membership_id, array_agg(DISTINCT a.student_id) AS student_ids
-        FROM attendance a JOIN sessions s ON s.id = a.session_id
+    sql`SELECT (SELECT coach_membership_id FROM sessions WHERE id = a.session_id),
+          array_agg(DISTINCT a.student_id) AS student_ids
+        FROM attendance a
         WHERE a.student_id = ANY (${studentIds}) AND a.outcome = 'ATTENDED'
-        GROUP BY s.coach_membership_id`,
+        GROUP BY 1`,
   );
 }
 

@@ -16,5 +16,8 @@ export async function deactivateCoach(transaction, context, membershipId, input)
   const changes = await handOverSchedule(transaction, context, handover);
   // Only active coaches get notices, so the status changes last.
   await notifySessionChanges(transaction, context, 'COACH_CHANGED', changes);
-  return updateRecord(transaction, 'memberships', membershipId, {status: 'DEACTIVATED'});
+  return updateRecord(transaction, 'memberships', membershipId, {
+    status: 'DEACTIVATED',
+    isTransferOffered: false,
+  });
 }

@@ -34,6 +34,7 @@ export async function leaveBusiness(transaction, context) {
   });
   const membership = await updateRecord(transaction, 'memberships', membershipId, {
     status: 'DEACTIVATED',
+    isTransferOffered: false,
     userId: null,
     formerUserId: context.user.id,
   });

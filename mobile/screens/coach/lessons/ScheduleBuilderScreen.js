@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {ClosureCallout} from '../../../components/cancellations/ClosureCallout';
 import {DateField, TimeField} from '../../../components/form/DateTimeFields';
 import {FieldPair} from '../../../components/form/FieldPair';
 import {FormScreen} from '../../../components/form/FormScreen';
@@ -91,6 +92,7 @@ function ScheduleBuilderForm({students, date, navigation}) {
       {isWeekly && <RecurrenceFields />}
       {business.hasTeam && <CoachField plannedSessions={preview?.sessions} />}
       <ConflictCallout conflicts={preview?.conflicts} />
+      <ClosureCallout sessions={preview?.sessions} />
       {preview?.skippedDates && <SeriesPreview preview={preview} />}
     </FormScreen>
   );

@@ -3,11 +3,11 @@ import {timeOffSchema} from '@otterlane/domain/schemas/assignment';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {AppText} from '../../../components/AppText';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {QueryState} from '../../../components/layout/QueryState';
 import {CoachRow} from '../../../components/team/CoachRow';
 import {SubstitutePlan} from '../../../components/team/SubstitutePlan';
+import {SubstitutePlanSummary} from '../../../components/team/SubstitutePlanSummary';
 import {TimeOffDateFields} from '../../../components/team/TimeOffDateFields';
 import {createTimeOff, getTimeOffPreviewQuery} from '../../../src/api/assignment';
 import {getCoachesQuery} from '../../../src/api/team';
@@ -25,25 +25,6 @@ function listAssignments(sessions) {
       version,
       coachMembershipId: substituteId,
     }));
-}
-
-function PlanSummary({sessions}) {
-  const {t} = useTranslation('team');
-  const uncoveredCount = sessions.filter(session => session.substituteId === null).length;
-  const conflictCount = sessions.filter(session => session.conflictType !== null).length;
-  const warnings = [
-    uncoveredCount > 0 && t('cover.uncoveredWarning', {count: uncoveredCount}),
-    conflictCount > 0 && t('cover.conflictWarning', {count: conflictCount}),
-  ].filter(Boolean);
-  return (
-    <AppText
-      variant="detailStrong"
-      tone={warnings.length > 0 ? 'warning' : 'secondaryText'}
-      isCentered
-    >
-      {warnings.join(' ') || t('cover.noticeHint')}
-    </AppText>
-  );
 }
 
 /** Takes a `membershipId`, and a `startDate` and `endDate` that default to today. */
@@ -79,7 +60,11 @@ export function AddTimeOffScreen({navigation, route}) {
       save={{...save, isPending: save.isPending || previewQuery.isLoading}}
       onSubmit={input => save.submit({...input, assignments})}
       submitLabel={t('cover.submit', {count: assignments.length})}
-      footer={sessions.length > 0 && <PlanSummary sessions={sessions} />}
+      footer={
+        sessions.length > 0 && (
+          <SubstitutePlanSummary sessions={sessions} coaches={previewQuery.data.coaches} />
+        )
+      }
     >
       {coach && <CoachRow coach={coach} />}
       <TimeOffDateFields />
