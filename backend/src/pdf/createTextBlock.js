@@ -25,12 +25,14 @@ function wrapText(pdf, text, style, width) {
   const words = text.match(WORD_PATTERN);
   const segments = words.flatMap(word => (fitsWidth(word) ? word : splitIntoClusters(word)));
   const lines = [''];
+  let lineWidth = 0;
   for (const segment of segments) {
-    if (fitsWidth(lines.at(-1) + segment)) {
-      lines[lines.length - 1] += segment;
-    } else {
-      lines.push(segment);
+    if (lineWidth + measureText(pdf, segment.trimEnd(), style) > width) {
+      lines.push('');
+      lineWidth = 0;
     }
+    lines[lines.length - 1] += segment;
+    lineWidth += measureText(pdf, segment, style);
   }
   return lines.map(line => line.trimEnd());
 }

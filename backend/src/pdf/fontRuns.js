@@ -4,7 +4,7 @@ import {fileURLToPath} from 'node:url';
 import {openSync} from 'fontkit';
 
 const CLUSTER_PATTERN = /\P{Mark}\p{Mark}*/gu;
-const EMOJI_PATTERN = /[\p{Extended_Pictographic}\p{Emoji_Component}]/u;
+const OMISSIBLE_PATTERN = /[\p{Extended_Pictographic}\p{Emoji_Component}\p{Format}]/u;
 const MISSING_GLYPH_TEXT = '□';
 
 function openFont(name) {
@@ -22,7 +22,7 @@ export function splitIntoClusters(text) {
   return text.match(CLUSTER_PATTERN) ?? [];
 }
 
-// Without a glyph, an emoji is omitted, and any other character leaves a visible box.
+// Without a glyph, an emoji or invisible character is omitted, and any other leaves a visible box.
 function selectFont(cluster, latinFont) {
   const font = [latinFont, CHINESE_FONT, TAMIL_FONT].find(candidate =>
     [...cluster].every(character => candidate.hasGlyphForCodePoint(character.codePointAt(0))),
@@ -30,7 +30,7 @@ function selectFont(cluster, latinFont) {
   if (font) {
     return {font, text: cluster};
   }
-  return EMOJI_PATTERN.test(cluster)
+  return OMISSIBLE_PATTERN.test(cluster)
     ? {font: latinFont, text: ''}
     : {font: CHINESE_FONT, text: MISSING_GLYPH_TEXT};
 }

@@ -50,6 +50,10 @@ test('omits an emoji', async () => {
   assert.match(await renderText({items: buildItems(['Swim 🏊‍♀️ cap'])}), /Swim cap/);
 });
 
+test('omits the direction marks around a name that was pasted from a chat', async () => {
+  assert.match(await renderText({studentName: '\u202AAva Lim\u202C'}), / Ava Lim /);
+});
+
 test('wraps a word that is wider than the page without losing a letter', async () => {
   const text = await renderText({items: buildItems(['X'.repeat(120)])});
 
