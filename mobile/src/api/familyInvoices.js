@@ -1,23 +1,12 @@
 import {apiClient} from './client';
 import {definePagedQuery} from './defineQuery';
+import {findListedItem} from './findListedItem';
 import {getInvoiceQuery} from './invoices';
-import {queryClient} from './queryClient';
 
 const LIST_PATH = '/family/invoices';
 
 export function getFamilyInvoicesQuery(status) {
   return definePagedQuery(LIST_PATH, {status});
-}
-
-/** Returns the invoice from the most recently loaded list that has it. */
-function findLatestListedInvoice(invoiceId) {
-  return queryClient
-    .getQueryCache()
-    .findAll({queryKey: [LIST_PATH]})
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(query => query.state.data?.pages ?? [])
-    .flatMap(page => page.items)
-    .find(invoice => invoice.id === invoiceId);
 }
 
 /**
@@ -29,7 +18,7 @@ export function getFamilyInvoiceQuery(invoiceId) {
   return {
     queryKey: [...queryKey, 'family'],
     queryFn,
-    initialData: () => findLatestListedInvoice(invoiceId),
+    initialData: () => findListedItem(LIST_PATH, invoiceId),
     initialDataUpdatedAt: 0,
     gcTime: 0,
   };
