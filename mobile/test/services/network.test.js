@@ -61,5 +61,7 @@ test('reports nothing after unsubscribing', () => {
 });
 
 test('sends no reachability request', () => {
+  emitConnectivity(true);
+
   expect(fetch).not.toHaveBeenCalled();
 });
