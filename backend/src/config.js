@@ -1,20 +1,23 @@
 import {z} from 'zod';
 
-const requiredTextSchema = z.string('is not set').min(1, 'is not set');
+const requiredTextSchema = z.string('is not set');
+const portSchema = z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535);
 
 const environmentSchema = z.object({
-  DATABASE_URL: requiredTextSchema,
+  DATABASE_URL: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: requiredTextSchema.pipe(z.url({protocol: /^smtps?$/, error: 'must be an SMTP URL'})),
   MAIL_FROM: requiredTextSchema,
   AUTH_SECRET: requiredTextSchema.pipe(z.string().min(16, 'must have at least 16 characters')),
   PUBLIC_URL: requiredTextSchema.pipe(z.url({protocol: /^https?$/, error: 'must be an HTTP URL'})),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  PORT: portSchema.default(3000),
   HOST: z.string().default('127.0.0.1'),
   TRUST_PROXY: z.string().optional(),
 });
 
 function parseEnvironment(schema, environment) {
-  const result = schema.safeParse(environment);
+  // An empty HOST would otherwise listen on every interface, and an empty PORT on a random port.
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (!result.success) {
     const problems = result.error.issues.map(issue => `${issue.path[0]} ${issue.message}`);
     throw new Error(`invalid environment (see .env.example): ${problems.join('; ')}`);

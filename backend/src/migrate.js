@@ -5,6 +5,6 @@ try {
   const migrations = await migrateDatabase(readDatabaseUrl(process.env));
   console.log(`Applied ${migrations.length} migrations.`);
 } catch (error) {
-  console.error(`Migration failed: ${error.message || error.code}`);
+  console.error(`Migration failed: ${error.message}`);
   process.exit(1);
 }

@@ -40,8 +40,8 @@ export function runEntryPoint(fileName, environment) {
 }
 
 /**
- * Starts `backend/src/server.js` and waits until it listens. `stop(signal)` waits until the process
- * exits, and returns `{exitCode, output}`.
+ * Starts `backend/src/server.js` and waits until it listens. `exited` resolves to
+ * `{exitCode, output}`. `stop(signal)` sends the signal and returns `exited`.
  */
 export async function startServerProcess(environment) {
   const {child, exited, getOutput} = spawnEntryPoint('server.js', environment);
@@ -63,5 +63,5 @@ export async function startServerProcess(environment) {
     return exited;
   }
 
-  return {url, pid: child.pid, getOutput, stop};
+  return {url, pid: child.pid, exited, getOutput, stop};
 }
