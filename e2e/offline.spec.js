@@ -150,7 +150,7 @@ test("the next user of the phone gets none of the previous user's lessons or mar
   await network.disconnect();
 
   await app.expectText('No lessons today');
-  await app.expectText('Until you reconnect, you can only mark lessons.');
+  await app.expectText('Only attendance can be changed.');
   expect(await app.page.evaluate(() => localStorage.getItem('queryCache'))).not.toContain(
     'Ava Lim',
   );

@@ -22,7 +22,7 @@ function handleExpiredToken(services) {
 }
 
 function handleRequestError(services, error) {
-  if (error.code === 'UNAUTHENTICATED') {
+  if (error.code === 'UNAUTHENTICATED' && useAuthStore.getState().token) {
     handleExpiredToken(services);
   } else if (error.status === 403) {
     // The user's permissions have changed, and the tabs and buttons must follow.

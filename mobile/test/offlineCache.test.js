@@ -7,7 +7,7 @@ import {
   createStudent,
 } from '../../backend/test/support/fixtures';
 import {limitStoredQueries} from '../src/offline/limitStoredQueries';
-import {coldStartOffline, readStoredText, setOnline} from './support/offline';
+import {coldStartOffline, readStoredText, setOnline} from './support/offlineApp';
 import {fillField, openTab, pressButton} from './support/renderApp';
 import {server} from './support/server';
 

@@ -12,7 +12,7 @@ import {
 import {queryClient} from '../src/api/queryClient';
 import * as attendanceHook from '../src/hooks/useAttendance';
 import {createFakeServices} from './support/createFakeServices';
-import {coldStartOffline, readStoredText, setOnline, waitForPrefetch} from './support/offline';
+import {coldStartOffline, readStoredText, setOnline, waitForPrefetch} from './support/offlineApp';
 import {openTab, pressButton, renderApp} from './support/renderApp';
 import {server} from './support/server';
 import {setUpApiProxy} from './support/setUpApiProxy';
