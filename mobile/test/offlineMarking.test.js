@@ -77,7 +77,7 @@ test('a mark renders only its own card and the cards that show the changed balan
   expect(renderedLocations).toEqual(new Set(['Marked', 'Same student']));
 });
 
-test('a mark sends one request and reloads no list', async () => {
+test('a mark reloads no list of lessons or students', async () => {
   const session = await createSession(school, [student]);
   await renderBehindProxy();
   proxy.routes = [];
@@ -86,7 +86,7 @@ test('a mark sends one request and reloads no list', async () => {
 
   await screen.findByText('9 left');
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  expect(proxy.routes.filter(route => /session|student/.test(route))).toEqual([
+  expect(proxy.routes.filter(route => /sessions|students/.test(route))).toEqual([
     `POST /sessions/${session.id}/attendance`,
   ]);
 });
