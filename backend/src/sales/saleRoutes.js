@@ -2,12 +2,11 @@ import {idSchema, notesSchema} from '@otterlane/domain/schemas/common';
 import {renewalOptionsSchema, renewPackagesSchema} from '@otterlane/domain/schemas/sales';
 
 import {requireBusinessPermission, requireStudentPermission} from '../http/accessRules.js';
-import {buildPage, createPageQuerySchema, createPageSchema} from '../http/pagination.js';
+import {createPageQuerySchema, createPageSchema} from '../http/pagination.js';
 import {runIdempotentTransaction} from '../http/runIdempotentTransaction.js';
 import {getStudentBilling} from './getStudentBilling.js';
+import {listDueRenewals} from './listDueRenewals.js';
 import {registerPackageOfferRoutes} from './packageOfferRoutes.js';
-import {previewRenewals} from './previewRenewals.js';
-import {listDueCandidates} from './renewalsSql.js';
 import {renewPackages} from './renewPackages.js';
 import {renewalPreviewSchema, renewalResultSchema, studentBillingSchema} from './saleResponses.js';
 
@@ -28,11 +27,7 @@ export async function registerSaleRoutes(app) {
       ),
       response: {200: createPageSchema(renewalPreviewSchema)},
     },
-    handler: async ({context, query}) => {
-      const candidates = await listDueCandidates(app.databasePool, context, query);
-      const previews = await previewRenewals(app.databasePool, context, candidates, query.offerId);
-      return buildPage(previews, query.limit, row => [row.sortName, row.studentId]);
-    },
+    handler: ({context, query}) => listDueRenewals(app.databasePool, context, query),
   });
 
   app.post('/businesses/:businessId/renewals', {

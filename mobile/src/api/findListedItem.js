@@ -1,10 +1,12 @@
 import {queryClient} from './queryClient';
 
-/** Finds a record in any cached page of the list at `listPath`. */
+/** Finds a record in the most recently loaded list at `listPath` that has it. */
 export function findListedItem(listPath, id) {
   return queryClient
-    .getQueriesData({queryKey: [listPath]})
-    .flatMap(([, list]) => list?.pages ?? [])
+    .getQueryCache()
+    .findAll({queryKey: [listPath]})
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(query => query.state.data?.pages ?? [])
     .flatMap(page => page.items)
     .find(item => item.id === id);
 }

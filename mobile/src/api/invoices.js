@@ -1,6 +1,5 @@
 import {apiClient} from './client';
 import {definePagedQuery, defineQuery} from './defineQuery';
-import {findListedItem} from './findListedItem';
 
 /** `filters` is `{status?, search?, studentId?}`. */
 export function getInvoicesQuery(businessId, filters) {
@@ -13,11 +12,6 @@ export function getInvoiceSummaryQuery(businessId) {
 
 export function getInvoiceQuery(invoiceId) {
   return defineQuery(`/invoices/${invoiceId}`);
-}
-
-/** A listed invoice lacks the staff-only fields, such as `creditPackage` and `hasParent`. */
-export function findListedInvoice(businessId, invoiceId) {
-  return findListedItem(`/businesses/${businessId}/invoices`, invoiceId);
 }
 
 export function createInvoice(businessId, input, options) {

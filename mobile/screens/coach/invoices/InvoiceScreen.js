@@ -7,17 +7,18 @@ import {ScrollScreen} from '../../../components/layout/ScrollScreen';
 import {InvoiceLines} from '../../../components/payments/InvoiceLines';
 import {InvoiceSummary} from '../../../components/payments/InvoiceSummary';
 import {PayNowCard} from '../../../components/payments/PayNowCard';
-import {findListedInvoice, getInvoiceQuery} from '../../../src/api/invoices';
-import {useApiQuery} from '../../../src/hooks/useApiQuery';
+import {getInvoiceQuery, getInvoicesQuery} from '../../../src/api/invoices';
+import {useListedRecordQuery} from '../../../src/hooks/useListedRecordQuery';
 import {useWorkspace} from '../../../src/hooks/useWorkspace';
 
 export function InvoiceScreen({route}) {
   const {invoiceId} = route.params;
   const {business} = useWorkspace();
-  // A listed invoice opens at once, and offline too.
-  const invoiceQuery = useApiQuery(getInvoiceQuery(invoiceId), {
-    placeholderData: () => findListedInvoice(business.id, invoiceId),
-  });
+  const invoiceQuery = useListedRecordQuery(
+    getInvoiceQuery(invoiceId),
+    getInvoicesQuery(business.id),
+    invoiceId,
+  );
   return (
     <QueryState query={invoiceQuery}>
       {invoice => (
@@ -28,7 +29,7 @@ export function InvoiceScreen({route}) {
           <InvoiceLines invoice={invoice} />
           <PayNowCard invoice={invoice} />
           <InvoiceDetails invoice={invoice} />
-          {!invoiceQuery.isPlaceholderData && <InvoiceActions invoice={invoice} />}
+          {!invoiceQuery.isPartial && <InvoiceActions invoice={invoice} />}
         </ScrollScreen>
       )}
     </QueryState>

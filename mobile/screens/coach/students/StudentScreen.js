@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Callout} from '../../../components/Callout';
 import {Hero} from '../../../components/Hero';
 import {StudentBillingGroups} from '../../../components/invoices/StudentBillingGroups';
-import {QueryState} from '../../../components/layout/QueryState';
+import {QueryPlaceholder, QueryState} from '../../../components/layout/QueryState';
 import {ScrollScreen} from '../../../components/layout/ScrollScreen';
 import {UpcomingLessonItem} from '../../../components/lessons/UpcomingLessonItem';
 import {PreviewGroup} from '../../../components/PreviewGroup';
@@ -16,8 +16,9 @@ import {ParentGroup} from '../../../components/students/ParentGroup';
 import {StudentActions} from '../../../components/students/StudentActions';
 import {StudentButtons} from '../../../components/students/StudentButtons';
 import {getUpcomingSessionsQuery} from '../../../src/api/sessions';
-import {getCreditHistoryQuery, getStudentQuery} from '../../../src/api/students';
-import {useApiQuery, usePagedQuery} from '../../../src/hooks/useApiQuery';
+import {getCreditHistoryQuery, getStudentQuery, getStudentsQuery} from '../../../src/api/students';
+import {usePagedQuery} from '../../../src/hooks/useApiQuery';
+import {useListedRecordQuery} from '../../../src/hooks/useListedRecordQuery';
 import {useWorkspace} from '../../../src/hooks/useWorkspace';
 
 function StudentSummary({student}) {
@@ -55,8 +56,12 @@ function StudentSummary({student}) {
 export function StudentScreen({navigation, route}) {
   const {studentId} = route.params;
   const {t} = useTranslation('students');
-  const {today, hasPermission} = useWorkspace();
-  const studentQuery = useApiQuery(getStudentQuery(studentId));
+  const {business, today, hasPermission} = useWorkspace();
+  const studentQuery = useListedRecordQuery(
+    getStudentQuery(studentId),
+    getStudentsQuery(business.id),
+    studentId,
+  );
   const sessionsQuery = usePagedQuery(getUpcomingSessionsQuery(studentId, today));
   const historyQuery = usePagedQuery(getCreditHistoryQuery(studentId));
   const canEdit = hasPermission('editStudents');
@@ -68,31 +73,37 @@ export function StudentScreen({navigation, route}) {
       {student => (
         <ScrollScreen>
           <StudentSummary student={student} />
-          {!student.archived && <StudentButtons studentId={studentId} />}
-          <PackageGroup
-            packages={student.packages}
-            today={today}
-            onSelect={canEdit && (({id}) => openScreen('CorrectPackage', {packageId: id}))}
-          />
-          <PreviewGroup
-            title={t('lessons.title')}
-            query={sessionsQuery}
-            renderItem={session => <UpcomingLessonItem session={session} />}
-            emptyIcon="calendar-blank-outline"
-            emptyMessage={t('lessons.empty')}
-            onSeeAll={() => openScreen('StudentLessons')}
-          />
-          <PreviewGroup
-            title={t('history.title')}
-            query={historyQuery}
-            renderItem={entry => <CreditHistoryItem entry={entry} />}
-            emptyIcon="history"
-            emptyMessage={t('history.empty')}
-            onSeeAll={() => openScreen('CreditHistory')}
-          />
-          {hasPermission('manageInvoices') && <StudentBillingGroups student={student} />}
-          <ParentGroup student={student} />
-          {canEdit && <StudentActions student={student} />}
+          {studentQuery.isPartial ? (
+            <QueryPlaceholder query={studentQuery} />
+          ) : (
+            <>
+              {!student.archived && <StudentButtons studentId={studentId} />}
+              <PackageGroup
+                packages={student.packages}
+                today={today}
+                onSelect={canEdit && (({id}) => openScreen('CorrectPackage', {packageId: id}))}
+              />
+              <PreviewGroup
+                title={t('lessons.title')}
+                query={sessionsQuery}
+                renderItem={session => <UpcomingLessonItem session={session} />}
+                emptyIcon="calendar-blank-outline"
+                emptyMessage={t('lessons.empty')}
+                onSeeAll={() => openScreen('StudentLessons')}
+              />
+              <PreviewGroup
+                title={t('history.title')}
+                query={historyQuery}
+                renderItem={entry => <CreditHistoryItem entry={entry} />}
+                emptyIcon="history"
+                emptyMessage={t('history.empty')}
+                onSeeAll={() => openScreen('CreditHistory')}
+              />
+              {hasPermission('manageInvoices') && <StudentBillingGroups student={student} />}
+              <ParentGroup student={student} />
+              {canEdit && <StudentActions student={student} />}
+            </>
+          )}
         </ScrollScreen>
       )}
     </QueryState>
