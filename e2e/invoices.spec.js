@@ -191,3 +191,14 @@ test('after a PayNow change, the reissued invoice has a QR for the new account',
   await app.tapButton(/INV-2027-0002/);
   expect(readPayNowQr(await getQr(app).screenshot()).proxy).toBe('201912345A');
 });
+
+test('offline, a listed draft opens but cannot be sent', async ({app, network, school}) => {
+  await createDraft(school, await createStudent(school));
+  await app.launch(school.owner);
+  await network.disconnect();
+  await app.openTab('Invoices');
+
+  await app.tapButton(/^Ava Lim/);
+
+  await expect(app.getControl('button', 'Send invoice')).toBeDisabled();
+});

@@ -1,5 +1,7 @@
 import {createFamily, createStudent} from '../backend/test/support/fixtures.js';
 import {
+  createOffer,
+  createSavedDiscount,
   listInvoices,
   sellPackage,
   setStandingDiscount,
@@ -111,4 +113,48 @@ test('Retry after a lost response finishes a batch of 45 and bills each once', a
 
   await app.expectText('45 invoices sent');
   expect(await listInvoices(school, {limit: 200})).toHaveLength(90);
+});
+
+test('a batch sells an offer to students who have no earlier sale', async ({app, school}) => {
+  await createOffer(school);
+  await createStudent(school);
+  await openRenewals(app, school, 0);
+  await app.tapControl('radio', 'S$380.00 · Term package');
+  await app.tapButton('Select all');
+
+  await app.tapButton('Send 1 invoice');
+  await app.tapButton('Send now');
+
+  await expect(app.getControl('button', /^Ava Lim S\$380.00/)).toBeVisible();
+});
+
+test('a student gets a saved discount as a standing one, with an end date', async ({
+  app,
+  school,
+}) => {
+  await createStudent(school);
+  await createSavedDiscount(school);
+  await app.launch(school.owner);
+  await app.openTab('Students');
+  await app.tapButton(/^Ava Lim/);
+  await app.tapButton(/^Standing discount/);
+  await app.tapControl('radio', '10% off · Sibling discount');
+  await app.pickValue('Last day', '2027-06-30');
+
+  await app.tapButton('Save discount');
+
+  await app.expectText('Until 30 Jun 2027');
+});
+
+test('a standing discount is removed from the Discounts screen', async ({app, school}) => {
+  await setStandingDiscount(school, await createStudent(school));
+  await app.launch(school.owner);
+  await app.openTab('More');
+  await app.tapButton(/^Discounts/);
+  await app.tapButton(/^Ava Lim/);
+  await app.tapButton('Remove discount');
+
+  await app.tapButton('Remove discount', app.page.getByRole('dialog'));
+
+  await app.expectText(/^Give a student a standing discount/);
 });

@@ -28,7 +28,7 @@ function OutdatedPayeeCallout() {
 export function InvoiceCallouts({invoice}) {
   const {t} = useTranslation('invoices');
   const {business, membership} = useWorkspace();
-  const {status, claimedAt, claimRejectionReason, voidedAt, studentName} = invoice;
+  const {status, claimedAt, claimRejectionReason, voidedAt} = invoice;
   const isAwaitingParent = status === 'DRAFT' || status === 'SENT';
   return (
     <>
@@ -59,7 +59,7 @@ export function InvoiceCallouts({invoice}) {
         />
       )}
       {isAwaitingParent && invoice.hasParent === false && (
-        <Callout icon="account-alert-outline" message={t('noParent', {name: studentName})} />
+        <Callout icon="account-alert-outline" message={t('noParent')} />
       )}
     </>
   );

@@ -12,7 +12,7 @@ export function InvoiceStudentField({billing, isLocked}) {
   const {field, fieldState} = useController({name: 'studentId'});
   const [pickedName, setPickedName] = useState(null);
   const label = t('editor.student');
-  const hint = billing && !billing.hasParent && t('noParent', {name: billing.studentName});
+  const hint = billing && !billing.hasParent && t('noParent');
 
   async function pickStudent() {
     const student = await openSheet(StudentPickerSheet, {title: t('editor.chooseStudent')});

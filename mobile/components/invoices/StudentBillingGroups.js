@@ -1,4 +1,5 @@
 import {formatDate} from '@otterlane/domain/dateFormats';
+import {getLocalDate} from '@otterlane/domain/dates';
 import {formatMoney} from '@otterlane/domain/money';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +14,21 @@ import {QueryState} from '../layout/QueryState';
 import {InvoiceStatusChip} from '../payments/InvoiceStatusChip';
 import {PreviewGroup} from '../PreviewGroup';
 
+function InvoiceItem({invoice}) {
+  const navigation = useNavigation();
+  const {number, totalCents, sentAt, issuer} = invoice;
+  return (
+    <DetailItem
+      icon="receipt-text-outline"
+      label={number}
+      title={formatMoney(totalCents)}
+      detail={sentAt && formatDate(getLocalDate(sentAt, issuer.timezone))}
+      trailing={<InvoiceStatusChip invoice={invoice} />}
+      onPress={() => navigation.navigate('Invoice', {invoiceId: invoice.id})}
+    />
+  );
+}
+
 /** A student's latest invoices and standing discount. */
 export function StudentBillingGroups({student}) {
   const {t} = useTranslation('invoices');
@@ -26,16 +42,7 @@ export function StudentBillingGroups({student}) {
       <PreviewGroup
         title={t('tabs.invoices')}
         query={invoicesQuery}
-        renderItem={invoice => (
-          <DetailItem
-            icon="receipt-text-outline"
-            title={formatMoney(invoice.totalCents)}
-            label={invoice.number}
-            detail={t('payments:dueOn', {date: formatDate(invoice.dueDate)})}
-            trailing={<InvoiceStatusChip invoice={invoice} />}
-            onPress={() => navigation.navigate('Invoice', {invoiceId: invoice.id})}
-          />
-        )}
+        renderItem={invoice => <InvoiceItem invoice={invoice} />}
         emptyIcon="receipt-text-outline"
         emptyMessage={t('empty.ALL.title')}
         onSeeAll={() => navigation.navigate('StudentInvoices', {studentId})}

@@ -14,7 +14,7 @@ export function RenewalPreviewSheet({preview, children, ...sheetProps}) {
   const warnings = [
     !isDue && t('renew.notDue', {count: remainingCredits}),
     unpaidCents > 0 && t('renew.unpaid', {amount: formatMoney(unpaidCents)}),
-    !hasParent && t('invoices:noParent', {name}),
+    !hasParent && t('invoices:noParent'),
   ].filter(Boolean);
   const terms = describePackageTerms(invoice.packageTerms);
   return (
