@@ -47,8 +47,13 @@ async function queryServer(text, values) {
   }
 }
 
+// DROP DATABASE WITH (FORCE) fails for an ordinary role while autovacuum is in the database.
 export async function dropDatabase(databaseName) {
-  await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
+  await queryServer(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+    [databaseName],
+  );
+  await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
 }
 
 /** Creates the database if it is missing, migrates it, and returns its URL. */
