@@ -7,6 +7,8 @@ import {registerBusinessRoutes} from './businesses/businessRoutes.js';
 import {registerBulkCancellationRoutes} from './cancellations/bulkCancellationRoutes.js';
 import {registerClosureRoutes} from './cancellations/closureRoutes.js';
 import {registerCreditRoutes} from './credits/creditRoutes.js';
+import {registerDeletionPageRoutes} from './deletion/deletionPageRoutes.js';
+import {registerDeletionRoutes} from './deletion/deletionRoutes.js';
 import {registerDiscountRoutes} from './discounts/discountRoutes.js';
 import {registerExportRoutes} from './exports/exportRoutes.js';
 import {registerFamilyInvoiceRoutes} from './families/familyInvoiceRoutes.js';
@@ -16,6 +18,7 @@ import {registerImportRoutes} from './imports/importRoutes.js';
 import {registerInvitationRoutes} from './invitations/invitationRoutes.js';
 import {registerInvoiceRoutes} from './invoices/invoiceRoutes.js';
 import {registerInboxRoutes} from './notifications/inboxRoutes.js';
+import {registerOwnershipRoutes} from './ownership/ownershipRoutes.js';
 import {registerDeviceTokenRoutes} from './push/deviceTokenRoutes.js';
 import {registerReminderRoutes} from './reminders/reminderRoutes.js';
 import {registerReportRoutes} from './reports/reportRoutes.js';
@@ -37,6 +40,8 @@ export const ROUTE_PLUGINS = [
   registerClosureRoutes,
   registerCoachRoutes,
   registerCreditRoutes,
+  registerDeletionPageRoutes,
+  registerDeletionRoutes,
   registerDeviceTokenRoutes,
   registerDiscountRoutes,
   registerExportRoutes,
@@ -47,6 +52,7 @@ export const ROUTE_PLUGINS = [
   registerInboxRoutes,
   registerInvitationRoutes,
   registerInvoiceRoutes,
+  registerOwnershipRoutes,
   registerParentLinkRoutes,
   registerReminderRoutes,
   registerReportRoutes,

@@ -41,6 +41,7 @@ export const accountResponseSchema = z.object({
   user: userResponseSchema,
   memberships: z.array(
     membershipResponseSchema.extend({
+      isTransferOffered: z.boolean(),
       business: businessResponseSchema
         .pick({id: true, name: true, timezone: true})
         .extend({hasTeam: z.boolean()}),

@@ -13,7 +13,7 @@ function isDatabaseUnavailable(error) {
   );
 }
 
-function convertToApiError(error, request) {
+export function convertToApiError(error, request) {
   if (error instanceof ApiError) {
     return error;
   }

@@ -1,5 +1,6 @@
 import {autoMarkSessions} from '../attendance/autoMarkSessions.js';
 import {sendSignInCode} from '../auth/sendSignInCode.js';
+import {eraseDeletedRecords} from '../deletion/eraseDeletedRecords.js';
 import {sendNoticeEmail} from '../notifications/sendNoticeEmail.js';
 import {sendNoticePush} from '../notifications/sendNoticePush.js';
 import {syncDeviceToken} from '../push/syncDeviceToken.js';
@@ -13,6 +14,7 @@ import {deleteExpiredRecords} from './deleteExpiredRecords.js';
 export const JOB_DEFINITIONS = {
   autoMarkSessions: {run: autoMarkSessions, cron: '*/5 * * * *'},
   deleteExpiredRecords: {run: deleteExpiredRecords, cron: '20 * * * *'},
+  eraseDeletedRecords: {run: eraseDeletedRecords, cron: '40 * * * *'},
   extendSeries: {run: extendSeries, cron: '10 */4 * * *'},
   sendBillingAlerts: {run: sendBillingAlerts, cron: '2,17,32,47 * * * *'},
   sendNoticeEmail: {run: sendNoticeEmail},

@@ -3,10 +3,10 @@ import {test} from 'node:test';
 
 import {listUniqueValues} from '@otterlane/domain/collections';
 
-import {extractSignInCode} from '../../../dev/fakeMailer.js';
 import {createAccessScenario} from '../access/createAccessScenario.js';
 import {createPrivacyScenario} from '../support/createPrivacyScenario.js';
 import {createStudent} from '../support/fixtures.js';
+import {readEmailedCode} from '../support/readEmailedCode.js';
 import {readPdfPages} from '../support/readPdf.js';
 import {setUpTestServer} from '../support/setUpTestServer.js';
 
@@ -16,21 +16,20 @@ const parentRouteNames = Object.keys(allowedRoles).filter(routeName =>
   allowedRoles[routeName].includes('parent'),
 );
 
-async function requestSignInCode(email) {
+async function requestSignInCode({parent}) {
+  const {email} = parent.user;
   await server.anonymous.post('/auth/code', {email});
-  await server.drainJobs();
-  return server.mailer.listEmailsTo(email).map(extractSignInCode).findLast(Boolean);
+  return {email, code: await readEmailedCode(server, email)};
 }
 
 // The query or body of each route that does not succeed without one.
 const ROUTE_INPUTS = {
   'GET /students/:studentId/sessions': () => ({from: '2027-03-01', to: '2027-03-31'}),
   'POST /auth/code': ({parent}) => ({email: parent.user.email}),
-  'POST /auth/verify': async ({parent: {user}}) => ({
-    email: user.email,
-    code: await requestSignInCode(user.email),
-  }),
+  'POST /auth/verify': requestSignInCode,
   'POST /businesses': ({school}) => school.business,
+  'POST /delete-account/code': ({parent}) => ({email: parent.user.email}),
+  'POST /delete-account/confirm': requestSignInCode,
   'POST /device-tokens': () => ({token: 'device-token', platform: 'IOS'}),
   'POST /device-tokens/unregister': () => ({token: 'device-token'}),
   'POST /invitations/:invitationId/answer': () => ({isAccepted: true}),

@@ -6,12 +6,7 @@ import {useInvitationLink} from '../../src/hooks/useInvitationLink';
 import {useSave} from '../../src/hooks/useSave';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {PARENT_WORKSPACE_ID, selectWorkspace} from '../../src/stores/preferencesStore';
-import {AppText} from '../AppText';
-import {Button} from '../Button';
-import {ButtonRow} from '../ButtonRow';
-import {Card} from '../Card';
-import {IconTile} from '../IconTile';
-import {Column, Row} from '../layout/Flex';
+import {OfferCard} from './OfferCard';
 
 function InvitationCard({invitation}) {
   const {t} = useTranslation('account');
@@ -25,35 +20,12 @@ function InvitationCard({invitation}) {
     },
   });
   return (
-    <Card>
-      <Row gap={12}>
-        <IconTile icon="email-open-outline" size={46} />
-        <Column gap={2} isFilling>
-          <AppText variant="rowTitle">{t('invitation.title', invitation)}</AppText>
-          <AppText variant="detail" tone="secondaryText">
-            {t(`invitation.${invitation.role}`, invitation)}
-          </AppText>
-        </Column>
-      </Row>
-      <ButtonRow>
-        <Button
-          label={t('invitation.accept')}
-          isCompact
-          isDisabled={save.isPending}
-          requiresNetwork
-          onPress={() => save.submit({isAccepted: true})}
-        />
-        <Button
-          label={t('invitation.decline')}
-          variant="tinted"
-          tone="secondaryText"
-          isCompact
-          isDisabled={save.isPending}
-          requiresNetwork
-          onPress={() => save.submit({isAccepted: false})}
-        />
-      </ButtonRow>
-    </Card>
+    <OfferCard
+      icon="email-open-outline"
+      title={t('invitation.title', invitation)}
+      message={t(`invitation.${invitation.role}`, invitation)}
+      save={save}
+    />
   );
 }
 

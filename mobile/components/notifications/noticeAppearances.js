@@ -19,6 +19,9 @@ const NOTICE_APPEARANCES = {
   COACH_LEFT: {icon: 'account-arrow-right-outline', tone: 'warning'},
   PARENT_LEFT: {icon: 'account-arrow-right-outline', tone: 'warning'},
   INVITE: {icon: 'email-open-outline', tone: 'primary'},
+  TRANSFER_OFFERED: {icon: 'key-outline', tone: 'primary'},
+  TRANSFER_ANSWERED: {icon: 'key-outline', tone: 'primary'},
+  BUSINESS_CLOSED: {icon: 'store-remove-outline', tone: 'error'},
   WEEKLY_REPORT: {icon: 'chart-box-outline', tone: 'primary'},
 };
 

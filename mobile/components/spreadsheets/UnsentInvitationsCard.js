@@ -4,11 +4,8 @@ import {getUnsentInvitationsQuery, sendUnsentInvitations} from '../../src/api/sp
 import {useApiQuery} from '../../src/hooks/useApiQuery';
 import {useSave} from '../../src/hooks/useSave';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
-import {AppText} from '../AppText';
 import {Button} from '../Button';
-import {Card} from '../Card';
-import {IconTile} from '../IconTile';
-import {Column, Row} from '../layout/Flex';
+import {PromptCard} from '../PromptCard';
 
 /** Offers to invite the parents of imported students. It is absent once all are invited. */
 export function UnsentInvitationsCard() {
@@ -23,16 +20,12 @@ export function UnsentInvitationsCard() {
     return null;
   }
   return (
-    <Card>
-      <Row gap={12}>
-        <IconTile icon="email-fast-outline" tone="warning" size={46} />
-        <Column gap={2} isFilling>
-          <AppText variant="rowTitle">{t('invitations.title', {count})}</AppText>
-          <AppText variant="detail" tone="secondaryText">
-            {t('invitations.message')}
-          </AppText>
-        </Column>
-      </Row>
+    <PromptCard
+      icon="email-fast-outline"
+      tone="warning"
+      title={t('invitations.title', {count})}
+      message={t('invitations.message')}
+    >
       <Button
         label={t('invitations.send', {count})}
         variant="tinted"
@@ -41,6 +34,6 @@ export function UnsentInvitationsCard() {
         isLoading={save.isPending}
         onPress={() => save.submit()}
       />
-    </Card>
+    </PromptCard>
   );
 }

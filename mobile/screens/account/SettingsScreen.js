@@ -7,6 +7,7 @@ import {Hero} from '../../components/Hero';
 import {Column} from '../../components/layout/Flex';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
 import {NotificationSettingsGroup} from '../../components/notifications/NotificationSettingsGroup';
+import {OwnershipGroup} from '../../components/ownership/OwnershipGroup';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useSignOut} from '../../src/hooks/useSignOut';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
@@ -14,7 +15,7 @@ import {selectAppearance, usePreferencesStore} from '../../src/stores/preference
 
 export function SettingsScreen({navigation}) {
   const {t} = useTranslation('account');
-  const {user} = useWorkspace().account;
+  const {account, hasPermission} = useWorkspace();
   const confirmSignOut = useSignOut();
   const appearance = usePreferencesStore(state => state.appearance);
   const appearanceOptions = ['system', 'light', 'dark'].map(value => ({
@@ -23,7 +24,7 @@ export function SettingsScreen({navigation}) {
   }));
   return (
     <ScrollScreen>
-      <Hero name={user.name} detail={user.email} />
+      <Hero name={account.user.name} detail={account.user.email} />
       <NotificationSettingsGroup />
       <Column gap={8}>
         <GroupHeading title={t('appearance.title')} />
@@ -34,6 +35,7 @@ export function SettingsScreen({navigation}) {
         />
       </Column>
       <WorkspaceGroup />
+      {hasPermission('manageBusiness') && <OwnershipGroup />}
       <DetailGroup title={t('account')}>
         <DetailItem
           icon="account-edit-outline"
@@ -41,6 +43,12 @@ export function SettingsScreen({navigation}) {
           onPress={() => navigation.navigate('EditProfile')}
         />
         <DetailItem icon="logout" title={t('signOut.action')} onPress={confirmSignOut} />
+        <DetailItem
+          icon="delete-outline"
+          tone="error"
+          title={t('ownership:deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </DetailGroup>
     </ScrollScreen>
   );

@@ -18,6 +18,10 @@ export function updateUser(changes, options) {
   return apiClient.patch('/me', changes, options);
 }
 
+export function deleteAccount() {
+  return apiClient.delete('/me');
+}
+
 export function answerInvitation(invitationId, input, options) {
   return apiClient.post(`/invitations/${invitationId}/answer`, input, options);
 }

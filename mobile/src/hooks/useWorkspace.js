@@ -3,8 +3,8 @@ import {createContext, useContext} from 'react';
 export const WorkspaceContext = createContext(null);
 
 /**
- * Returns `{account, membership, business, today, hasPermission(name)}`. `account` is the response
- * of GET /me. `membership` and `business` are undefined outside a business.
+ * Returns `{account, workspaceId, membership, business, timezone, today, hasPermission(name)}`.
+ * `account` is the response of GET /me. `membership` and `business` are undefined for a parent.
  */
 export function useWorkspace() {
   return useContext(WorkspaceContext);

@@ -8,6 +8,7 @@ export {default as invoices} from './en/invoices.json';
 export {default as lessons} from './en/lessons.json';
 export {default as notifications} from './en/notifications.json';
 export {default as offline} from './en/offline.json';
+export {default as ownership} from './en/ownership.json';
 export {default as parent} from './en/parent.json';
 export {default as payments} from './en/payments.json';
 export {default as reports} from './en/reports.json';

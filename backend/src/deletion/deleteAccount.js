@@ -1,0 +1,34 @@
+import {getLocalDate} from '@otterlane/domain/dates';
+
+import {listUserMemberships} from '../accounts/accountsSql.js';
+import {updateRecord} from '../database/updateRecord.js';
+import {createConflictError} from '../http/ApiError.js';
+import {enqueueDeviceTokenSync} from '../push/syncDeviceToken.js';
+import {leaveBusiness} from '../team/leaveBusiness.js';
+import {deleteUserRecords, detachMemberships, redactChildRecords} from './deletionSql.js';
+
+async function leaveBusinesses(transaction, {user, now}) {
+  const memberships = await listUserMemberships(transaction, user.id);
+  const ownerMembership = memberships.find(({role}) => role === 'OWNER');
+  if (ownerMembership) {
+    const message = `business ${ownerMembership.businessId} must be transferred or closed first`;
+    throw createConflictError('OWNS_BUSINESS', message);
+  }
+  for (const membership of memberships.filter(({status}) => status === 'ACTIVE')) {
+    const {business} = membership;
+    const today = getLocalDate(now, business.timezone);
+    await leaveBusiness(transaction, {user, now, today, business, membership});
+  }
+}
+
+/** Ends the user's access and links at once. The eraseDeletedRecords job removes the rest later. */
+export async function deleteAccount(transaction, context) {
+  const {user, now, authSecret} = context;
+  await leaveBusinesses(transaction, context);
+  await detachMemberships(transaction, user.id);
+  await redactChildRecords(transaction, user);
+  for (const {token} of await deleteUserRecords(transaction, user)) {
+    await enqueueDeviceTokenSync(transaction, authSecret, token);
+  }
+  await updateRecord(transaction, 'users', user.id, {deletedAt: now});
+}
