@@ -6,7 +6,10 @@ function isRecipientRejected(error) {
   return error.command === 'RCPT TO' && /^5\d\d[ -]5\.1\.[123]\b/.test(error.response);
 }
 
-/** A mailer has `sendEmail({to, subject, text, html, attachments?})`, which throws to be retried. */
+/**
+ * A mailer has `sendEmail({to, subject, text, html, attachments?, messageId?})`, which throws to be
+ * retried.
+ */
 export function createSmtpMailer({smtpUrl, mailFrom}) {
   const transport = nodemailer.createTransport(
     {url: smtpUrl, pool: true, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS},
