@@ -5,7 +5,7 @@ test('marking', async ({app, demo, capture}) => {
   await capture('home-owner');
   await app.launch(demo.coach);
   await app.tapButton('Attended');
-  await app.expectText('Completed');
+  await app.expectText('Ethan Teo: Attended');
   await capture('home-coach', {height: 1200});
   await app.tapButton('Dismiss');
   await app.tapButton(/^Kavin Raj/);
