@@ -22,16 +22,31 @@ import {seedTeamChanges} from './seedTeamChanges.js';
 const HISTORY_DAYS = 35;
 
 // These start with the clock on the school's first day.
-const HISTORY_STEPS = [seedPackages, seedSeries, seedAttendance, seedReports];
+const HISTORY_STEPS = [seedPackages, seedSeries, seedAttendance];
 
 // These start with the clock two hours before now.
-const RECENT_STEPS = [seedLessonChanges, seedInvoices, seedTeamChanges, seedAbsences, seedClosures];
+const RECENT_STEPS = [
+  seedLessonChanges,
+  seedInvoices,
+  seedTeamChanges,
+  seedAbsences,
+  seedClosures,
+  seedReports,
+];
 
 async function runSteps(demo, steps, instant) {
   for (const step of steps) {
     demo.clock.setInstant(instant);
     await step(demo);
   }
+}
+
+// The mailbox starts empty, and only the last day's notifications are unread.
+async function clearOldMessages(databasePool, now) {
+  await databasePool.query('DELETE FROM outgoing_emails');
+  await databasePool.query('UPDATE notifications SET read_at = created_at WHERE created_at < $1', [
+    addHours(now, -24),
+  ]);
 }
 
 /** Plays five weeks of a small school through the API, ending at `now`. */
@@ -50,8 +65,7 @@ export async function seedDemoSchool(databaseUrl, now) {
     const demo = {...environment, ...(await seedPeople(environment))};
     await runSteps(demo, HISTORY_STEPS, startInstant);
     await runSteps(demo, RECENT_STEPS, addHours(now, -2));
-    // The mailbox starts empty, instead of with five weeks of email.
-    await dependencies.databasePool.query('DELETE FROM outgoing_emails');
+    await clearOldMessages(dependencies.databasePool, now);
   } finally {
     await app.close();
     await dependencies.databasePool.end();

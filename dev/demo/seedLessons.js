@@ -29,8 +29,11 @@ function chooseOutcome(markIndex) {
   return markIndex % 13 === 11 ? 'EXCUSED' : 'ATTENDED';
 }
 
+/** Sessions with the same start are ordered by coach, so that every run seeds the same data. */
 export async function listDemoSessions({owner, path}, from, to) {
-  return (await owner.get(`${path}/sessions?from=${from}&to=${to}`)).items;
+  const {items} = await owner.get(`${path}/sessions?from=${from}&to=${to}`);
+  const getSortKey = session => `${session.startsAt} ${session.coachName}`;
+  return items.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
 }
 
 export async function seedSeries({owner, path, coachIds, studentIds, startDate}) {

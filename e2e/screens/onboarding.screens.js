@@ -50,6 +50,7 @@ test('settings and errors', async ({app, demo, capture, page}) => {
   await capture('profile-discard');
   await app.tapButton('Discard');
   await app.openTab('Students');
+  await app.tapControl('radio', 'Archived');
   await app.expectText("Couldn't load this");
   await capture('students-error');
 });
