@@ -1,7 +1,8 @@
 import {createInvoiceEmailParts} from '../invoices/createInvoiceEmailParts.js';
 import {findInvoiceView} from '../invoices/invoiceViewsSql.js';
 import {renderEmail} from '../mail/renderEmail.js';
-import {deleteOutgoingEmail, findOutgoingEmail} from './deliverySql.js';
+import {deliverOutgoingEmail} from './deliverOutgoingEmail.js';
+import {findOutgoingEmail} from './deliverySql.js';
 
 // An overdue notice needs a new PDF, because the QR in the first one expired on the due date.
 const TYPES_WITH_INVOICE = ['INVOICE_SENT', 'INVOICE_OVERDUE'];
@@ -20,7 +21,8 @@ async function loadInvoiceParts(databasePool, now, {type, payload}) {
   return invoice ? createInvoiceEmailParts(invoice, now) : {};
 }
 
-export async function sendNoticeEmail({databasePool, mailer, clock, config}, {emailId}) {
+export async function sendNoticeEmail(dependencies, {emailId}) {
+  const {databasePool, clock, config} = dependencies;
   const email = await findOutgoingEmail(databasePool, emailId);
   if (!email) {
     return;
@@ -37,6 +39,5 @@ export async function sendNoticeEmail({databasePool, mailer, clock, config}, {em
     link: createAppLink(config.publicUrl, email.payload),
     footer: `Sent by Otterlane for ${businessName}.`,
   });
-  await mailer.sendEmail({to: email.recipient, ...content, attachments});
-  await deleteOutgoingEmail(databasePool, emailId);
+  await deliverOutgoingEmail(dependencies, emailId, {to: email.recipient, ...content, attachments});
 }
