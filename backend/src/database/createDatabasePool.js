@@ -11,12 +11,22 @@ types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
+// JIT compilation takes up to ten times as long as the statements that trigger it.
+export const CONNECTION_OPTIONS = '-c jit=off';
+
 export function createDatabasePool(connectionString) {
-  return createPool({connectionString, types});
+  return createPool({connectionString, types, options: CONNECTION_OPTIONS});
 }
 
 export function createPool(options) {
-  const pool = new pg.Pool({connectionTimeoutMillis: 10000, ...options});
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: 10000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10000,
+    // Releases the row locks of a host that loses power in the middle of a transaction.
+    idle_in_transaction_session_timeout: 60000,
+    ...options,
+  });
   // An error event without a listener ends the process. The pool replaces the broken client, and
   // a query that was running on it rejects with the same error.
   pool.on('error', error => console.error(`idle database connection failed: ${error.message}`));

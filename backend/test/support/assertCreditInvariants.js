@@ -14,7 +14,10 @@ export async function assertCreditInvariants(databasePool) {
         )
         SELECT
           (SELECT count(*) FROM credit_packages p
-           WHERE lessons_used <> (SELECT count(*) FROM marks WHERE credit_package_id = p.id)
+           WHERE lessons_used <> (
+             SELECT count(*) FROM attendance
+             WHERE student_id = p.student_id AND credit_package_id = p.id
+           )
           ) AS wrong_used_counts,
           (SELECT count(*) FROM marks JOIN credit_packages p ON p.id = credit_package_id
            WHERE p.expires_on < date
