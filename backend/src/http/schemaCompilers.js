@@ -1,11 +1,17 @@
 import {ApiError} from './ApiError.js';
 
 const MAX_REPORTED_ISSUES = 20;
+// zod's message for unknown keys quotes every one of them.
+const MAX_MESSAGE_LENGTH = 200;
+
+function describeIssue(issue) {
+  return (issue.params?.message ?? issue.message).slice(0, MAX_MESSAGE_LENGTH);
+}
 
 function createValidationError(issues, httpPart) {
   const entries = issues
     .slice(0, MAX_REPORTED_ISSUES)
-    .map(issue => [issue.path.join('.') || httpPart, issue.params?.message ?? issue.message]);
+    .map(issue => [issue.path.join('.') || httpPart, describeIssue(issue)]);
   const message = entries.map(([field, problem]) => `${field}: ${problem}`).join('; ');
   return new ApiError(400, 'INVALID_INPUT', message, Object.fromEntries(entries));
 }

@@ -5,6 +5,8 @@ import {createFieldError} from '../http/ApiError.js';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_ROW = 50;
+// A spreadsheet's last column.
+const MAX_COLUMN_COUNT = 16384;
 
 function normalizeTitle(title) {
   return title.toLowerCase().replace(/[^a-z\d]/g, '');
@@ -16,7 +18,9 @@ const FIELDS_BY_TITLE = new Map(
 
 function listHeaderCandidates(text, delimiter) {
   return Papa.parse(text, {delimiter, preview: MAX_HEADER_ROW})
-    .data.map((titles, rowIndex) => {
+    .data.map((titles, rowIndex) => ({titles, rowIndex}))
+    .filter(({titles}) => titles.length <= MAX_COLUMN_COUNT)
+    .map(({titles, rowIndex}) => {
       const fields = titles.map(title => FIELDS_BY_TITLE.get(normalizeTitle(title)));
       return {delimiter, rowIndex, titles, fields, knownFields: fields.filter(Boolean)};
     })
@@ -32,7 +36,7 @@ export function findCsvHeader(text) {
     (first, second) => second.knownFields.length - first.knownFields.length,
   );
   if (!header) {
-    const message = `expected CSV with a Name column in the first ${MAX_HEADER_ROW} rows, separated by commas, semicolons or tabs`;
+    const message = `expected CSV with a Name column in the first ${MAX_HEADER_ROW} rows and at most ${MAX_COLUMN_COUNT} columns, separated by commas, semicolons or tabs`;
     throw createFieldError('CSV_HEADER_MISSING', 'body', message);
   }
   const repeatedField = header.knownFields.find(

@@ -9,6 +9,8 @@ import {findCsvHeader} from './findCsvHeader.js';
 const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
 // The row that a spreadsheet adds below a table is not a student.
 const TOTAL_ROW_PATTERN = /^(grand )?total:?$/i;
+// A spreadsheet's last row. Blank rows count towards this limit only.
+const MAX_ROW_NUMBER = 1048576;
 
 export function decodeCsv(bytes) {
   try {
@@ -20,6 +22,10 @@ export function decodeCsv(bytes) {
       'expected UTF-8 text: save the file as CSV UTF-8',
     );
   }
+}
+
+function createRowLimitError() {
+  return createFieldError('CSV_TOO_MANY_ROWS', 'body', `expected at most ${MAX_CSV_ROWS} rows`);
 }
 
 function cleanCell(cell) {
@@ -40,13 +46,20 @@ export function readStudentCsv(csvText) {
 
   function addRecord({data, errors}) {
     row += 1;
+    // The line break that ends the last row starts an empty one.
+    if (row > MAX_ROW_NUMBER + 1) {
+      throw createRowLimitError();
+    }
     const values = data.map(cleanCell);
+    if (row <= rowIndex + 1 || !values.some(Boolean)) {
+      return;
+    }
     const cells = Object.fromEntries(columns.map(([field, index]) => [field, values[index] ?? '']));
-    if (row <= rowIndex + 1 || !values.some(Boolean) || TOTAL_ROW_PATTERN.test(cells.name)) {
+    if (TOTAL_ROW_PATTERN.test(cells.name)) {
       return;
     }
     if (records.length === MAX_CSV_ROWS) {
-      throw createFieldError('CSV_TOO_MANY_ROWS', 'body', `expected at most ${MAX_CSV_ROWS} rows`);
+      throw createRowLimitError();
     }
     const isMalformed = errors.length > 0 || values.slice(titles.length).some(Boolean);
     records.push({row, cells, isMalformed});

@@ -45,6 +45,8 @@ const REFUSED_FILES = {
   'that is empty': ['', 'CSV_HEADER_MISSING'],
   'with two Name columns': ['Name,Name\nAva,Grace\n', 'CSV_COLUMN_REPEATED'],
   'with 20,001 rows': [`Name\n${'Ava\n'.repeat(20001)}`, 'CSV_TOO_MANY_ROWS'],
+  'with more blank rows than a spreadsheet has': [`Name${'\n'.repeat(2e6)}`, 'CSV_TOO_MANY_ROWS'],
+  'with more columns than a spreadsheet has': [`Name${',a'.repeat(16384)}`, 'CSV_HEADER_MISSING'],
 };
 
 for (const [description, [content, code]] of Object.entries(REFUSED_FILES)) {

@@ -15,6 +15,8 @@ const DATE_FORMATS = [
   'MMM D YYYY',
   'YYYYMMDD',
 ];
+// Longer text is neither a number nor a date, and fails its schema without being parsed.
+const MAX_PARSED_CELL_LENGTH = 100;
 const WEEKDAY_PREFIX_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/i;
 const TIME_SUFFIX_PATTERN = /[T\s]\d{1,2}:\d{2}(:\d{2})?(\s?[ap]m)?$/i;
 
@@ -43,7 +45,10 @@ function parseYearCell(text) {
 
 // NFKC turns the full-width digits of a Chinese keyboard into ASCII.
 function createCellSchema(parseCell, schema) {
-  return z.preprocess(text => parseCell(text.normalize('NFKC')), schema);
+  return z.preprocess(
+    text => (text.length > MAX_PARSED_CELL_LENGTH ? text : parseCell(text.normalize('NFKC'))),
+    schema,
+  );
 }
 
 /** One row of a students file. The input is the trimmed text of each cell. */
