@@ -31,13 +31,14 @@ describe('after a cold start with no network', () => {
     expect(await screen.findByText('Monday 8 March')).toBeOnTheScreen();
   });
 
-  test('Students lists the students', async () => {
-    await createStudent(school);
+  test("a student's notes open from Students, though they were never viewed", async () => {
+    await createStudent(school, {notes: 'Has asthma'});
     await coldStartOffline(school.owner);
-
     await openTab('Students');
 
-    expect(await screen.findByText('Ava Lim')).toBeOnTheScreen();
+    await pressButton(/Ava Lim/);
+
+    expect(await screen.findByText('Has asthma')).toBeOnTheScreen();
   });
 
   test('a search says that it needs a connection, and does not show the unfiltered list', async () => {
