@@ -1,4 +1,4 @@
-import {extractSignInCode} from '../../dev/fakeMailer.js';
+import {readEmailedCode} from '../../backend/test/support/readEmailedCode.js';
 
 export async function requestCode(app, email) {
   await app.fillField('Email', email);
@@ -7,9 +7,7 @@ export async function requestCode(app, email) {
 }
 
 export async function enterEmailedCode(app, email) {
-  await app.server.drainJobs();
-  const code = app.server.mailer.listEmailsTo(email).map(extractSignInCode).findLast(Boolean);
-  await app.fillField('Sign-in code', code);
+  await app.fillField('Sign-in code', await readEmailedCode(app.server, email));
 }
 
 /** Goes through the sign-in screens, and the name screen if `name` is given. */

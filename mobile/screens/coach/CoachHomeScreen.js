@@ -12,6 +12,7 @@ import {SetupChecklist} from '../../components/home/SetupChecklist';
 import {Column} from '../../components/layout/Flex';
 import {PagedList} from '../../components/layout/PagedList';
 import {AttendanceCard} from '../../components/lessons/AttendanceCard';
+import {TransferOfferCard} from '../../components/ownership/TransferOfferCard';
 import {CoverageCallout} from '../../components/team/CoverageCallout';
 import {CoverCoachButton} from '../../components/team/CoverCoachButton';
 import {getSessionsQuery} from '../../src/api/sessions';
@@ -39,6 +40,7 @@ export function CoachHomeScreen({navigation}) {
         hasNextPage={sessionsQuery.hasNextPage}
       />
       <InvitationCards />
+      {membership.isTransferOffered && <TransferOfferCard />}
       {canSchedule && business.hasTeam && <CoverageCallout />}
       {hasPermission('manageBusiness') && <SetupChecklist />}
       {canSchedule && sessionsQuery.data?.length > 0 && (
