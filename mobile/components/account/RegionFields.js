@@ -4,73 +4,70 @@ import {Picker} from '@react-native-picker/picker';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {openSheet} from '../../src/stores/sheetStore';
 import {createStylesHook, FONTS, useAppTheme} from '../../src/theme';
-import {Button} from '../Button';
 import {DetailGroup, DetailItem} from '../DetailGroup';
 import {FieldBox} from '../form/FieldBox';
-import {SheetBody} from '../sheets/SheetBody';
+import {FieldFrame} from '../form/FieldFrame';
+import {Icon} from '../Icon';
 
 /** `Kuala Lumpur (Asia)` */
 function formatTimezone(timezone) {
-  const [region, ...places] = timezone.replaceAll('_', ' ').split('/');
-  return places.length > 0 ? `${places.at(-1)} (${region})` : region;
+  const [region, ...locations] = timezone.replaceAll('_', ' ').split('/');
+  return locations.length > 0 ? `${locations.at(-1)} (${region})` : region;
 }
 
-function TimezoneSheet({initialTimezone, onClose}) {
+// It is inline because in a sheet, the sheet's pan gesture takes the drag from the iOS picker wheel.
+function TimezonePicker({timezone, onChange}) {
   const {t} = useTranslation('business');
   const styles = useStyles();
   const {colors} = useAppTheme();
-  const [timezone, setTimezone] = useState(initialTimezone);
-  const timezones = listUniqueValues([initialTimezone, ...listTimezones()]).sort();
+  const [timezones] = useState(() => listUniqueValues([timezone, ...listTimezones()]).sort());
   return (
-    <SheetBody
-      title={t('timezone')}
-      message={t('timezoneHint')}
-      footer={<Button label={t('done')} onPress={() => onClose(timezone)} />}
-      onClose={onClose}
-    >
-      <FieldBox>
-        <Picker
-          aria-label={t('timezone')}
-          selectedValue={timezone}
-          onValueChange={value => setTimezone(value)}
-          dropdownIconColor={colors.secondaryText}
-          style={[styles.picker, styles.item]}
-          itemStyle={styles.item}
-        >
-          {timezones.map(name => (
-            <Picker.Item key={name} value={name} label={formatTimezone(name)} />
-          ))}
-        </Picker>
-      </FieldBox>
-    </SheetBody>
+    <View style={styles.container}>
+      <FieldFrame hint={t('timezoneHint')}>
+        <FieldBox>
+          <Picker
+            aria-label={t('timezone')}
+            selectedValue={timezone}
+            onValueChange={value => onChange(value)}
+            dropdownIconColor={colors.secondaryText}
+            style={[styles.picker, styles.item]}
+            itemStyle={styles.item}
+          >
+            {timezones.map(name => (
+              <Picker.Item key={name} value={name} label={formatTimezone(name)} />
+            ))}
+          </Picker>
+        </FieldBox>
+      </FieldFrame>
+    </View>
   );
 }
 
 export function RegionFields() {
   const {t} = useTranslation('business');
   const {field} = useController({name: 'timezone'});
-
-  async function chooseTimezone() {
-    field.onChange((await openSheet(TimezoneSheet, {initialTimezone: field.value})) ?? field.value);
-  }
-
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
     <DetailGroup>
       <DetailItem
         icon="earth"
         label={t('timezone')}
         title={formatTimezone(field.value)}
-        onPress={chooseTimezone}
+        aria-expanded={isExpanded}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
+        onPress={() => setIsExpanded(!isExpanded)}
       />
+      {isExpanded && <TimezonePicker timezone={field.value} onChange={field.onChange} />}
       <DetailItem icon="currency-usd" label={t('currency')} title={t('currencyName')} />
     </DetailGroup>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
+  container: {paddingHorizontal: 14, paddingBottom: 12},
   picker: {
     flex: 1,
     minWidth: 0,

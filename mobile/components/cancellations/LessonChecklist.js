@@ -1,7 +1,5 @@
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {ScrollView} from 'react-native-actions-sheet';
 
 import {getCancellableSessionsQuery} from '../../src/api/cancellations';
 import {usePagedQuery} from '../../src/hooks/useApiQuery';
@@ -10,9 +8,9 @@ import {openSheet} from '../../src/stores/sheetStore';
 import {Button} from '../Button';
 import {DetailGroup} from '../DetailGroup';
 import {Icon} from '../Icon';
-import {PagedList} from '../layout/PagedList';
 import {PreviewGroup} from '../PreviewGroup';
 import {SheetBody} from '../sheets/SheetBody';
+import {SheetList} from '../sheets/SheetList';
 import {StatusChip} from '../StatusChip';
 import {LessonSummaryItem} from './LessonSummaryItem';
 
@@ -62,16 +60,13 @@ function LessonChecklistSheet({form, filter, onClose}) {
       hasOwnList
       onClose={onClose}
     >
-      <PagedList
+      <SheetList
         query={useCancellableSessions(filter)}
         renderItem={session => (
           <DetailGroup>
             <LessonCheckbox form={form} session={session} />
           </DetailGroup>
         )}
-        renderScrollComponent={props => <ScrollView {...props} />}
-        refreshControl={undefined}
-        contentContainerStyle={styles.list}
       />
     </SheetBody>
   );
@@ -92,5 +87,3 @@ export function LessonChecklist({filter}) {
     />
   );
 }
-
-const styles = StyleSheet.create({list: {flexGrow: 1, gap: 8}});

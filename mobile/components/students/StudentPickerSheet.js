@@ -2,7 +2,6 @@ import {keepPreviousData} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {ScrollView} from 'react-native-actions-sheet';
 
 import {getStudentsQuery} from '../../src/api/students';
 import {usePagedQuery} from '../../src/hooks/useApiQuery';
@@ -12,10 +11,10 @@ import {Avatar} from '../Avatar';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {Icon} from '../Icon';
-import {PagedList} from '../layout/PagedList';
 import {ListRow} from '../ListRow';
 import {SearchField} from '../SearchField';
 import {SheetBody} from '../sheets/SheetBody';
+import {SheetList} from '../sheets/SheetList';
 
 function StudentSearchList({excludedIds = [], getRowProps}) {
   const {t} = useTranslation('students');
@@ -26,7 +25,7 @@ function StudentSearchList({excludedIds = [], getRowProps}) {
   return (
     <>
       <SearchField label={t('search')} value={text} onChangeText={setText} />
-      <PagedList
+      <SheetList
         query={studentsQuery}
         items={studentsQuery.data?.filter(student => !excludedIds.includes(student.id))}
         renderItem={student => (
@@ -45,9 +44,6 @@ function StudentSearchList({excludedIds = [], getRowProps}) {
             message={t(search ? 'noResults.message' : 'picker.empty')}
           />
         }
-        renderScrollComponent={props => <ScrollView {...props} />}
-        refreshControl={undefined}
-        contentContainerStyle={styles.list}
       />
     </>
   );
@@ -107,4 +103,4 @@ export function StudentChecklistSheet({initialStudents, onClose}) {
   );
 }
 
-const styles = StyleSheet.create({list: {flexGrow: 1, gap: 8}, row: {paddingVertical: 8}});
+const styles = StyleSheet.create({row: {paddingVertical: 8}});

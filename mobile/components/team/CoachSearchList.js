@@ -1,11 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {ScrollView} from 'react-native-actions-sheet';
 
 import {EmptyState} from '../EmptyState';
-import {PagedList} from '../layout/PagedList';
 import {SearchField} from '../SearchField';
+import {SheetList} from '../sheets/SheetList';
 
 /** A shorter list of coaches fits on the screen, and so has no search field. */
 export const MIN_SEARCHABLE_COACH_COUNT = 7;
@@ -32,18 +30,13 @@ export function CoachSearchList({query, header, renderCoach}) {
       {coaches.length >= MIN_SEARCHABLE_COACH_COUNT && (
         <SearchField label={t('search')} value={text} onChangeText={setText} />
       )}
-      <PagedList
+      <SheetList
         query={query}
         items={coaches.filter(({name}) => words.every(word => name.toLowerCase().includes(word)))}
         header={text === '' ? header : undefined}
         renderItem={renderCoach}
         emptyState={<NoCoachResults />}
-        renderScrollComponent={props => <ScrollView {...props} />}
-        refreshControl={undefined}
-        contentContainerStyle={styles.list}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({list: {flexGrow: 1, gap: 8}});
