@@ -6,8 +6,8 @@ import {usePagedQuery} from '../../src/hooks/useApiQuery';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {openSheet} from '../../src/stores/sheetStore';
 import {Button} from '../Button';
+import {CheckIcon} from '../CheckIcon';
 import {DetailGroup} from '../DetailGroup';
-import {Icon} from '../Icon';
 import {PreviewGroup} from '../PreviewGroup';
 import {SheetBody} from '../sheets/SheetBody';
 import {SheetList} from '../sheets/SheetList';
@@ -33,13 +33,7 @@ function LessonCheckbox({form, session}) {
       session={session}
       role="checkbox"
       aria-checked={isChecked}
-      leading={
-        <Icon
-          name={isChecked ? 'check-circle' : 'circle-outline'}
-          tone={isChecked ? 'primary' : 'secondaryText'}
-          size={24}
-        />
-      }
+      leading={<CheckIcon isChecked={isChecked} />}
       trailing={isMarked && <StatusChip label={t('selection.marked')} tone="success" />}
       onPress={toggleSession}
     />

@@ -1,6 +1,7 @@
 import {formatInstant} from '@otterlane/domain/dateFormats';
 
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {joinStudentNames} from '../../src/i18n/describeSession';
 import {AppText} from '../AppText';
 import {DetailItem} from '../DetailGroup';
 import {LessonPlace} from '../lessons/LessonPlace';
@@ -11,7 +12,7 @@ export function LessonSummaryItem({session, ...props}) {
   return (
     <DetailItem title={formatInstant(session.startsAt, timezone)} {...props}>
       <AppText variant="detail" numberOfLines={2}>
-        {session.students.map(student => student.name).join(', ')}
+        {joinStudentNames(session.students)}
       </AppText>
       <LessonPlace session={session} />
     </DetailItem>

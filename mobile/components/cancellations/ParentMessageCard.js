@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useParentMessage} from '../../src/hooks/useParentMessage';
+import {useShareText} from '../../src/hooks/useShareText';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {Card} from '../Card';
@@ -9,7 +9,7 @@ import {Column} from '../layout/Flex';
 
 export function ParentMessageCard({text}) {
   const {t} = useTranslation('cancellations');
-  const {shareMessage} = useParentMessage();
+  const {shareText} = useShareText();
   return (
     <Column gap={8}>
       <GroupHeading title={t('share.title')} />
@@ -18,7 +18,7 @@ export function ParentMessageCard({text}) {
         <Button
           label={t('share.action')}
           icon="share-variant-outline"
-          onPress={() => shareMessage(text)}
+          onPress={() => shareText(text)}
         />
       </Card>
     </Column>

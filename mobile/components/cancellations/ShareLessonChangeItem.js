@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useParentMessage} from '../../src/hooks/useParentMessage';
+import {useShareText} from '../../src/hooks/useShareText';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {
   composeCancelledLessonMessage,
@@ -12,7 +12,7 @@ import {DetailItem} from '../DetailGroup';
 export function ShareLessonChangeItem({session}) {
   const {t} = useTranslation('cancellations');
   const {business} = useWorkspace();
-  const {shareMessage} = useParentMessage();
+  const {shareText} = useShareText();
   const text =
     session.status === 'CANCELLED'
       ? composeCancelledLessonMessage(business, session)
@@ -22,7 +22,7 @@ export function ShareLessonChangeItem({session}) {
       icon="share-variant-outline"
       title={t('share.lessonAction')}
       detail={t('share.hint')}
-      onPress={() => shareMessage(text)}
+      onPress={() => shareText(text)}
     />
   );
 }

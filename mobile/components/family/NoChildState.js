@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {useShareText} from '../../src/hooks/useShareText';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
-import {useServices} from '../../src/services/ServicesContext';
 import {Button} from '../Button';
 import {DetailGroup} from '../DetailGroup';
 import {EmptyState} from '../EmptyState';
@@ -12,7 +12,7 @@ import {CopyableItem} from '../payments/CopyableItem';
 /** Tells a parent without a linked child which email their coach has to add. */
 export function NoChildState() {
   const {t} = useTranslation('parent');
-  const {sharing} = useServices();
+  const {shareText} = useShareText();
   const {email} = useWorkspace().account.user;
   return (
     <Column gap={12} style={styles.container}>
@@ -29,7 +29,7 @@ export function NoChildState() {
       <Button
         label={t('noChild.share')}
         icon="share-variant-outline"
-        onPress={() => sharing.shareText(t('noChild.shareText', {email}))}
+        onPress={() => shareText(t('noChild.shareText', {email}))}
       />
     </Column>
   );

@@ -4,9 +4,9 @@ import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {cancelSession} from '../../src/api/sessions';
-import {useParentMessage} from '../../src/hooks/useParentMessage';
 import {useSave} from '../../src/hooks/useSave';
 import {useSchemaForm} from '../../src/hooks/useSchemaForm';
+import {useShareText} from '../../src/hooks/useShareText';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {composeCancelledLessonMessage} from '../../src/i18n/parentMessages';
 import {Callout} from '../Callout';
@@ -18,7 +18,7 @@ import {ScopeField} from './LessonFields';
 export function CancelLessonSheet({session, onClose}) {
   const {t} = useTranslation('lessons');
   const {business} = useWorkspace();
-  const {offerMessage} = useParentMessage();
+  const {offerSharing} = useShareText();
   const time = formatInstant(session.startsAt, business.timezone);
   const isMarked = session.students.some(student => student.outcome !== null);
   const form = useSchemaForm(cancelSessionSchema, {
@@ -33,7 +33,7 @@ export function CancelLessonSheet({session, onClose}) {
     request: (input, options) => cancelSession(session.id, input, options),
     onSuccess: (cancelledSession, input) => {
       const text = composeCancelledLessonMessage(business, cancelledSession, input.scope);
-      offerMessage(t('cancel.done'), text);
+      offerSharing(t('cancel.done'), text);
       onClose();
     },
   });

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useOpenLesson} from '../../src/hooks/useOpenLesson';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {joinStudentNames} from '../../src/i18n/describeSession';
 import {getAccentColor, useAppTheme} from '../../src/theme';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
@@ -36,7 +37,7 @@ export const LessonRow = memo(function LessonRow({session}) {
           tone={isCancelled ? 'secondaryText' : 'text'}
           numberOfLines={2}
         >
-          {session.students.map(student => student.name).join(', ')}
+          {joinStudentNames(session.students)}
         </AppText>
         <LessonPlace session={session} />
         {session.status !== 'SCHEDULED' && (

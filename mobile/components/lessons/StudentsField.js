@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {joinStudentNames} from '../../src/i18n/describeSession';
 import {openSheet} from '../../src/stores/sheetStore';
 import {FieldFrame} from '../form/FieldFrame';
 import {SelectBox} from '../form/SelectBox';
@@ -26,7 +27,7 @@ export function StudentsField({initialStudents}) {
       <SelectBox
         label={label}
         icon="account-multiple-outline"
-        text={students.map(student => student.name).join(', ')}
+        text={joinStudentNames(students)}
         placeholder={t('fields.studentsPlaceholder')}
         hasError={fieldState.invalid}
         onPress={chooseStudents}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {formatHours} from '../../src/i18n/describeSession';
 import {AppText} from '../AppText';
 import {Avatar} from '../Avatar';
 import {DetailGroup, DetailItem} from '../DetailGroup';
@@ -16,7 +17,7 @@ export function CoachTotalsGroup({coaches}) {
           detail={t('lessonCount', {count: sessionCount})}
           trailing={
             <AppText variant="rowTitle">
-              {t('coaches.hours', {hourCount: Number((minuteCount / 60).toFixed(2))})}
+              {t('coaches.hours', {hourCount: formatHours(minuteCount)})}
             </AppText>
           }
         />

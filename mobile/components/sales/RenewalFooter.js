@@ -3,10 +3,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {useRenewPackages} from '../../src/hooks/useRenewPackages';
-import {createStylesHook, LIST_GUTTER} from '../../src/theme';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
-import {Column} from '../layout/Flex';
+import {FooterBar} from '../layout/FooterBar';
 import {ProgressBar} from '../ProgressBar';
 import {confirmAction} from '../sheets/confirmAction';
 
@@ -40,7 +39,7 @@ export function RenewalFooter({previews, offerId, isListIncomplete}) {
   }
 
   return (
-    <Column gap={8} style={useStyles().footer}>
+    <FooterBar>
       <AppText variant="detail" tone="secondaryText" isCentered aria-live="polite">
         {statusText}
       </AppText>
@@ -54,15 +53,6 @@ export function RenewalFooter({previews, offerId, isListIncomplete}) {
         isDisabled={previews.length === 0 || isListIncomplete}
         onPress={confirmSending}
       />
-    </Column>
+    </FooterBar>
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  footer: {
-    paddingHorizontal: LIST_GUTTER,
-    paddingVertical: 12,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));

@@ -6,6 +6,7 @@ import {StyleSheet} from 'react-native';
 import {openSheet} from '../../src/stores/sheetStore';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
+import {CheckIcon} from '../CheckIcon';
 import {describeDiscount} from '../discounts/describeDiscount';
 import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
@@ -47,11 +48,7 @@ export function RenewalRow({preview, isSelected, onToggle}) {
         style={styles.checkbox}
       >
         {invoice ? (
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            tone={isSelected ? 'primary' : 'secondaryText'}
-            size={24}
-          />
+          <CheckIcon isChecked={isSelected} />
         ) : (
           <Icon name="minus-circle-outline" size={24} />
         )}

@@ -1,22 +1,22 @@
 import {groupByKey} from '@otterlane/domain/collections';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 
 import {importStudents} from '../../src/api/spreadsheets';
 import {useSave} from '../../src/hooks/useSave';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
-import {createStylesHook, LIST_GUTTER} from '../../src/theme';
+import {LIST_GUTTER} from '../../src/theme';
 import {Button} from '../Button';
 import {Callout} from '../Callout';
 import {GroupHeading} from '../GroupHeading';
 import {Column} from '../layout/Flex';
+import {FooterBar} from '../layout/FooterBar';
 import {StatTiles} from '../StatTiles';
 import {ImportRow} from './ImportRow';
 
 /** Lists each row of a dry run's `result`, invalid rows first, and offers to import `file`. */
 export function ImportPreview({file, result, onChooseFile, onImport}) {
   const {t} = useTranslation('spreadsheets');
-  const styles = useStyles();
   const {business} = useWorkspace();
   const save = useSave({
     request: (input, options) => importStudents(business.id, file, options),
@@ -73,19 +73,11 @@ export function ImportPreview({file, result, onChooseFile, onImport}) {
         windowSize={7}
         contentContainerStyle={styles.content}
       />
-      <View style={styles.footer}>
+      <FooterBar>
         <Button requiresNetwork isLoading={save.isPending} {...action} />
-      </View>
+      </FooterBar>
     </Column>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
-  content: {gap: 10, padding: LIST_GUTTER},
-  footer: {
-    paddingHorizontal: LIST_GUTTER,
-    paddingVertical: 12,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));
+const styles = StyleSheet.create({content: {gap: 10, padding: LIST_GUTTER}});

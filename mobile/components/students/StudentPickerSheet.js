@@ -9,8 +9,8 @@ import {useSearchText} from '../../src/hooks/useSearchText';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {Avatar} from '../Avatar';
 import {Button} from '../Button';
+import {CheckIcon} from '../CheckIcon';
 import {EmptyState} from '../EmptyState';
-import {Icon} from '../Icon';
 import {ListRow} from '../ListRow';
 import {SearchField} from '../SearchField';
 import {SheetBody} from '../sheets/SheetBody';
@@ -72,13 +72,7 @@ export function StudentChecklistSheet({initialStudents, onClose}) {
       role: 'checkbox',
       'aria-checked': isChecked,
       hasChevron: false,
-      trailing: (
-        <Icon
-          name={isChecked ? 'check-circle' : 'circle-outline'}
-          tone={isChecked ? 'primary' : 'secondaryText'}
-          size={24}
-        />
-      ),
+      trailing: <CheckIcon isChecked={isChecked} />,
       onPress: () =>
         setStudents(
           isChecked ? students.filter(({id}) => id !== student.id) : [...students, student],

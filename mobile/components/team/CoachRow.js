@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 import {Avatar} from '../Avatar';
-import {Icon} from '../Icon';
+import {CheckIcon} from '../CheckIcon';
 import {IconTile} from '../IconTile';
 import {ListRow} from '../ListRow';
 
@@ -13,13 +13,7 @@ export function CoachRow({coach, icon, isSelected, ...props}) {
     role: 'radio',
     'aria-checked': isSelected,
     hasChevron: false,
-    trailing: (
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        tone={isSelected ? 'primary' : 'secondaryText'}
-        size={24}
-      />
-    ),
+    trailing: <CheckIcon isChecked={isSelected} />,
   };
   const leading = coach ? (
     <Avatar name={coach.name} colorIndex={coach.colorIndex} size={AVATAR_SIZE} />

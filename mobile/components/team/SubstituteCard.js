@@ -1,8 +1,8 @@
-import {formatDay, formatTimeRange} from '@otterlane/domain/dateFormats';
 import {useTranslation} from 'react-i18next';
 
 import {getSessionAvailabilityQuery} from '../../src/api/assignment';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {describeSessionTime} from '../../src/i18n/describeSession';
 import {openSheet} from '../../src/stores/sheetStore';
 import {Avatar} from '../Avatar';
 import {DetailGroup, DetailItem} from '../DetailGroup';
@@ -16,7 +16,7 @@ import {CoachPickerSheet} from './CoachPicker';
 /** A session from applySubstituteOverrides, with its `substitute` if it has one. */
 export function SubstituteCard({session, substitute, absentCoachId, onChange}) {
   const {t} = useTranslation('team');
-  const time = `${formatDay(session.date)}, ${formatTimeRange(session, useWorkspace().business.timezone)}`;
+  const time = describeSessionTime(session, useWorkspace().business.timezone);
 
   async function chooseSubstitute() {
     const substituteId = await openSheet(CoachPickerSheet, {

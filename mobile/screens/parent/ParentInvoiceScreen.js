@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
+import {FooterBar} from '../../components/layout/FooterBar';
 import {QueryState} from '../../components/layout/QueryState';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
 import {ClaimPaymentButton} from '../../components/payments/ClaimPaymentButton';
@@ -13,11 +13,9 @@ import {PayNowCard} from '../../components/payments/PayNowCard';
 import {getFamilyInvoiceQuery} from '../../src/api/familyInvoices';
 import {useApiQuery} from '../../src/hooks/useApiQuery';
 import {useShareInvoicePdf} from '../../src/hooks/useShareInvoicePdf';
-import {createStylesHook, LIST_GUTTER} from '../../src/theme';
 
 export function ParentInvoiceScreen({route}) {
   const {t} = useTranslation('payments');
-  const styles = useStyles();
   const invoiceQuery = useApiQuery(getFamilyInvoiceQuery(route.params.invoiceId));
   const shareInvoicePdf = useShareInvoicePdf();
   return (
@@ -30,7 +28,7 @@ export function ParentInvoiceScreen({route}) {
             <PayNowCard invoice={invoice} />
             <InvoiceLines invoice={invoice} />
           </ScrollScreen>
-          <View style={styles.footer}>
+          <FooterBar>
             <ButtonRow>
               <Button
                 label={t('pdf.export')}
@@ -41,18 +39,9 @@ export function ParentInvoiceScreen({route}) {
               />
               {invoice.status === 'SENT' && <ClaimPaymentButton invoice={invoice} />}
             </ButtonRow>
-          </View>
+          </FooterBar>
         </>
       )}
     </QueryState>
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  footer: {
-    paddingHorizontal: LIST_GUTTER,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));

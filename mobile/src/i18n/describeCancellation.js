@@ -1,17 +1,8 @@
-import {
-  formatDateAs,
-  formatDay,
-  formatInstant,
-  formatTimeRange,
-} from '@otterlane/domain/dateFormats';
+import {formatDateAs, formatDay, formatInstant} from '@otterlane/domain/dateFormats';
 import {getLocalDate} from '@otterlane/domain/dates';
 import i18next from 'i18next';
 
-/** `Mon 1 Mar, 4:00 – 4:45 pm` */
-export function describeSessionTime(session, timezone) {
-  const day = formatDay(getLocalDate(session.startsAt, timezone));
-  return `${day}, ${formatTimeRange(session, timezone)}`;
-}
+import {describeSessionTime} from './describeSession';
 
 /** `Mon 1 Mar, 3:00 – 6:45 pm`, `Mon 1 Mar, 3:00 pm – Wed 3 Mar, 6:45 pm` */
 export function describePeriod({startsAt, endsAt}, timezone) {

@@ -2,7 +2,8 @@
 import {formatInstant} from '@otterlane/domain/dateFormats';
 import i18next from 'i18next';
 
-import {describeClosureDates, describePeriod, describeSessionTime} from './describeCancellation';
+import {describeClosureDates, describePeriod} from './describeCancellation';
+import {describeSessionTime} from './describeSession';
 
 const WORD_SEPARATOR_PATTERN = /[\s.,;:!?'’"()/-]+/;
 

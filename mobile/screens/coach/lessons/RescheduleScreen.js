@@ -20,17 +20,18 @@ import {
 } from '../../../src/api/sessions';
 import {createRescheduleSchema} from '../../../src/forms/scheduleForms';
 import {useApiQuery} from '../../../src/hooks/useApiQuery';
-import {useParentMessage} from '../../../src/hooks/useParentMessage';
 import {useSave} from '../../../src/hooks/useSave';
 import {useEditForm, useValidInput} from '../../../src/hooks/useSchemaForm';
+import {useShareText} from '../../../src/hooks/useShareText';
 import {useWorkspace} from '../../../src/hooks/useWorkspace';
 import {describeError} from '../../../src/i18n/describeError';
+import {joinStudentNames} from '../../../src/i18n/describeSession';
 import {composeMovedLessonMessage} from '../../../src/i18n/parentMessages';
 
 function RescheduleForm({session, navigation}) {
   const {t} = useTranslation('lessons');
   const {business} = useWorkspace();
-  const {offerMessage} = useParentMessage();
+  const {offerSharing} = useShareText();
   const {timezone, hasTeam} = business;
   const {id, version, startsAt, durationMin, location, coachMembershipId, students} = session;
   const schema = useMemo(
@@ -54,7 +55,7 @@ function RescheduleForm({session, navigation}) {
     request: (input, options) => rescheduleSession(id, input, options),
     onSuccess: (movedSession, {scope}) => {
       const text = composeMovedLessonMessage(business, movedSession, startsAt, scope);
-      offerMessage(t('reschedule.done'), text);
+      offerSharing(t('reschedule.done'), text);
       navigation.goBack();
     },
   });
@@ -74,7 +75,7 @@ function RescheduleForm({session, navigation}) {
           icon="swim"
           label={t('reschedule.current')}
           title={formatInstant(startsAt, timezone)}
-          detail={students.map(student => student.name).join(', ')}
+          detail={joinStudentNames(students)}
         />
       </DetailGroup>
       <FieldPair>

@@ -12,12 +12,13 @@ import {MemberSchedule} from '../../../components/team/MemberSchedule';
 import {MemberStatusChips} from '../../../components/team/MemberStatusChips';
 import {getTeamMemberQuery} from '../../../src/api/team';
 import {useApiQuery} from '../../../src/hooks/useApiQuery';
+import {formatHours} from '../../../src/i18n/describeSession';
 
 function TaughtHours({taughtMinutes}) {
   const {t} = useTranslation('team');
   const stats = ['thisWeek', 'thisMonth', 'lastMonth'].map(period => ({
     label: t(`hours.${period}`),
-    value: Number((taughtMinutes[period] / 60).toFixed(2)),
+    value: formatHours(taughtMinutes[period]),
   }));
   return (
     <Column gap={8}>

@@ -4,14 +4,14 @@ import {useServices} from '../services/ServicesContext';
 import {displayToast} from '../stores/toastStore';
 
 /**
- * `shareMessage(text)` opens the share sheet. `offerMessage(confirmation, text)` shows
- * `confirmation` in a toast with a button that does so.
+ * `shareText(text)` opens the share sheet, and reports a failure in a toast.
+ * `offerSharing(confirmation, text)` shows `confirmation` in a toast with a button that does so.
  */
-export function useParentMessage() {
+export function useShareText() {
   const {t} = useTranslation('cancellations');
   const {sharing} = useServices();
 
-  async function shareMessage(text) {
+  async function shareText(text) {
     try {
       await sharing.shareText(text);
     } catch {
@@ -19,10 +19,10 @@ export function useParentMessage() {
     }
   }
 
-  function offerMessage(confirmation, text) {
-    const action = {label: t('share.action'), onPress: () => shareMessage(text)};
+  function offerSharing(confirmation, text) {
+    const action = {label: t('share.action'), onPress: () => shareText(text)};
     displayToast({message: confirmation, action});
   }
 
-  return {shareMessage, offerMessage};
+  return {shareText, offerSharing};
 }
