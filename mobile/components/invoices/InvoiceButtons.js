@@ -23,7 +23,7 @@ export function InvoiceButtons({invoice}) {
   const navigation = useNavigation();
   const {hasPermission} = useWorkspace();
   const shareInvoicePdf = useShareInvoicePdf();
-  const send = useSave({request: sendInvoice, onSuccess: announceSavedInvoice});
+  const save = useSave({request: sendInvoice, onSuccess: announceSavedInvoice});
   const isDraft = invoice.status === 'DRAFT';
   const canAnswerClaim = invoice.status === 'PAYMENT_CLAIMED' && hasPermission('manageBusiness');
   return (
@@ -33,8 +33,8 @@ export function InvoiceButtons({invoice}) {
           label={t('send.action')}
           icon="send-outline"
           requiresNetwork
-          isLoading={send.isPending}
-          onPress={() => send.submit(invoice.id)}
+          isLoading={save.isPending}
+          onPress={() => save.submit(invoice.id)}
         />
       )}
       {(invoice.status === 'SENT' || canAnswerClaim) && (

@@ -11,7 +11,7 @@ import {SheetBody} from '../sheets/SheetBody';
 export function ReissueSheet({count, onClose}) {
   const {t} = useTranslation('invoices');
   const {business} = useWorkspace();
-  const reissue = useSave({
+  const save = useSave({
     request: reissueInvoices,
     onSuccess: ({reissuedCount}) => {
       displayToast({message: t('reissue.done', {count: reissuedCount})});
@@ -27,8 +27,8 @@ export function ReissueSheet({count, onClose}) {
       <Button
         label={t('reissue.submit')}
         requiresNetwork
-        isLoading={reissue.isPending}
-        onPress={() => reissue.submit(business.id)}
+        isLoading={save.isPending}
+        onPress={() => save.submit(business.id)}
       />
       <Button label={t('notNow')} variant="tinted" tone="secondaryText" onPress={onClose} />
     </SheetBody>

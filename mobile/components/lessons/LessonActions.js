@@ -12,7 +12,7 @@ export function LessonActions({session}) {
   const {t} = useTranslation('lessons');
   const navigation = useNavigation();
   const isMarked = session.students.some(student => student.outcome !== null);
-  const restore = useSave({
+  const save = useSave({
     request: (input, options) => restoreSession(session.id, input, options),
     successMessage: t('restore.done'),
   });
@@ -26,8 +26,8 @@ export function LessonActions({session}) {
           title={t('restore.action')}
           detail={t('restore.hint')}
           requiresNetwork
-          isDisabled={restore.isPending}
-          onPress={() => restore.submit({version: session.version})}
+          isDisabled={save.isPending}
+          onPress={() => save.submit({version: session.version})}
         />
       </DetailGroup>
     );

@@ -10,7 +10,7 @@ import {confirmAction} from '../sheets/confirmAction';
 export function ClaimPaymentButton({invoice}) {
   const {t} = useTranslation('payments');
   const schoolName = invoice.issuer.name;
-  const claim = useSave({request: claimPayment, successMessage: t('claim.done', {schoolName})});
+  const save = useSave({request: claimPayment, successMessage: t('claim.done', {schoolName})});
 
   async function confirmClaim() {
     const isConfirmed = await confirmAction({
@@ -20,7 +20,7 @@ export function ClaimPaymentButton({invoice}) {
       cancelLabel: t('claim.cancel'),
     });
     if (isConfirmed) {
-      claim.submit(invoice.id);
+      save.submit(invoice.id);
     }
   }
 
@@ -32,7 +32,7 @@ export function ClaimPaymentButton({invoice}) {
       tone="success"
       isCompact
       requiresNetwork
-      isLoading={claim.isPending}
+      isLoading={save.isPending}
       onPress={confirmClaim}
     />
   );

@@ -30,17 +30,17 @@ function useCurrentPreview({studentId, renewal}) {
 export function RenewSheet({billing, onClose}) {
   const {t} = useTranslation('sales');
   const preview = useCurrentPreview(billing);
-  const renew = useRenewPackages({onAllSent: onClose});
-  const saveDiscount = useSave({
+  const renewalSave = useRenewPackages({onAllSent: onClose});
+  const discountSave = useSave({
     request: (discount, options) => setStandingDiscount(billing.studentId, discount, options),
   });
   const sendButton = (
     <Button
       label={t('renew.submit', {total: formatMoney(preview.invoice.totalCents)})}
       requiresNetwork
-      isLoading={renew.isPending}
-      isDisabled={saveDiscount.isPending}
-      onPress={() => renew.submit({previews: [preview]})}
+      isLoading={renewalSave.isPending}
+      isDisabled={discountSave.isPending}
+      onPress={() => renewalSave.submit({previews: [preview]})}
     />
   );
   return (
@@ -50,8 +50,8 @@ export function RenewSheet({billing, onClose}) {
           billing={billing}
           label={t('discounts:sibling.applyAlways')}
           requiresNetwork
-          isLoading={saveDiscount.isPending}
-          onApply={saveDiscount.submit}
+          isLoading={discountSave.isPending}
+          onApply={discountSave.submit}
         />
       )}
     </RenewalPreviewSheet>

@@ -18,8 +18,10 @@ export function RenewalFooter({previews, offerId, isListIncomplete}) {
   const {t} = useTranslation('sales');
   const navigation = useNavigation();
   // The user can leave the screen while the batch runs.
-  const renew = useRenewPackages({onAllSent: () => navigation.isFocused() && navigation.goBack()});
-  const {progress} = renew;
+  const renewalSave = useRenewPackages({
+    onAllSent: () => navigation.isFocused() && navigation.goBack(),
+  });
+  const {progress} = renewalSave;
   const values = {
     count: previews.length,
     total: formatSum(previews, 'totalCents'),
@@ -34,7 +36,7 @@ export function RenewalFooter({previews, offerId, isListIncomplete}) {
       confirmLabel: t('batch.confirm.submit'),
     };
     if (await confirmAction(question)) {
-      renew.submit({previews, offerId});
+      renewalSave.submit({previews, offerId});
     }
   }
 
@@ -49,7 +51,7 @@ export function RenewalFooter({previews, offerId, isListIncomplete}) {
       <Button
         label={t('batch.submit', values)}
         requiresNetwork
-        isLoading={renew.isPending}
+        isLoading={renewalSave.isPending}
         isDisabled={previews.length === 0 || isListIncomplete}
         onPress={confirmSending}
       />

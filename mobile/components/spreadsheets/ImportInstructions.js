@@ -26,7 +26,7 @@ function createTemplateCsv() {
 /** `preview` is the result of useImportPreview. */
 export function ImportInstructions({preview}) {
   const {t} = useTranslation('spreadsheets');
-  const template = useShareCsv(t('import.templateFileName'), createTemplateCsv);
+  const {shareCsv} = useShareCsv(t('import.templateFileName'), createTemplateCsv);
   const footer = (
     <>
       {preview.error && (
@@ -52,7 +52,7 @@ export function ImportInstructions({preview}) {
       <Callout icon="file-table-outline" title={t('import.heading')} message={t('import.hint')} />
       <DetailGroup
         title={t('import.columns')}
-        action={{label: t('import.template'), icon: 'tray-arrow-down', onPress: template.shareCsv}}
+        action={{label: t('import.template'), icon: 'tray-arrow-down', onPress: shareCsv}}
       >
         {Object.entries(STUDENT_CSV_COLUMNS).map(([field, title]) => (
           <DetailItem

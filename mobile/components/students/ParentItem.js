@@ -18,8 +18,14 @@ export function ParentItem({student, parentLink, canEdit}) {
   const {parentName, inviteEmail, invitedAt} = parentLink;
   const displayName = parentName ?? inviteEmail;
   const status = invitedAt === null ? 'UNINVITED' : parentLink.status;
-  const invite = useSave({request: inviteParentLink, successMessage: t('parents.add.done')});
-  const revoke = useSave({request: revokeParentLink, successMessage: t('parents.revoke.done')});
+  const invitationSave = useSave({
+    request: inviteParentLink,
+    successMessage: t('parents.add.done'),
+  });
+  const revocationSave = useSave({
+    request: revokeParentLink,
+    successMessage: t('parents.revoke.done'),
+  });
 
   async function confirmRevoke() {
     const question = {
@@ -29,7 +35,7 @@ export function ParentItem({student, parentLink, canEdit}) {
       tone: 'error',
     };
     if (await confirmAction(question)) {
-      revoke.submit(parentLink);
+      revocationSave.submit(parentLink);
     }
   }
 
@@ -48,7 +54,7 @@ export function ParentItem({student, parentLink, canEdit}) {
       options,
     });
     if (action === 'INVITE') {
-      invite.submit(parentLink);
+      invitationSave.submit(parentLink);
     } else if (action === 'CORRECT') {
       openSheet(ParentEmailSheet, {student, parentLink});
     } else if (action === 'REVOKE') {
@@ -62,7 +68,7 @@ export function ParentItem({student, parentLink, canEdit}) {
       title={displayName}
       detail={parentName && inviteEmail}
       trailing={canEdit && <Icon name="dots-horizontal" />}
-      isDisabled={invite.isPending || revoke.isPending}
+      isDisabled={invitationSave.isPending || revocationSave.isPending}
       onPress={canEdit ? chooseAction : undefined}
     >
       <Row>

@@ -10,8 +10,14 @@ export function StudentActions({student}) {
   const {t} = useTranslation('students');
   const navigation = useNavigation();
   const {name} = student;
-  const archive = useSave({request: archiveStudent, successMessage: t('archive.done', {name})});
-  const restore = useSave({request: restoreStudent, successMessage: t('restore.done', {name})});
+  const archivalSave = useSave({
+    request: archiveStudent,
+    successMessage: t('archive.done', {name}),
+  });
+  const restorationSave = useSave({
+    request: restoreStudent,
+    successMessage: t('restore.done', {name}),
+  });
 
   async function confirmArchive() {
     const question = {
@@ -21,7 +27,7 @@ export function StudentActions({student}) {
       tone: 'error',
     };
     if (await confirmAction(question)) {
-      archive.submit(student.id);
+      archivalSave.submit(student.id);
     }
   }
 
@@ -37,8 +43,8 @@ export function StudentActions({student}) {
           icon="archive-arrow-up-outline"
           title={t('restore.action')}
           requiresNetwork
-          isDisabled={restore.isPending}
-          onPress={() => restore.submit(student.id)}
+          isDisabled={restorationSave.isPending}
+          onPress={() => restorationSave.submit(student.id)}
         />
       ) : (
         <DetailItem
@@ -46,7 +52,7 @@ export function StudentActions({student}) {
           tone="error"
           title={t('archive.action')}
           requiresNetwork
-          isDisabled={archive.isPending}
+          isDisabled={archivalSave.isPending}
           onPress={confirmArchive}
         />
       )}

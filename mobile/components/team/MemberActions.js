@@ -10,8 +10,11 @@ import {DeactivateCoachSheet} from './DeactivateCoachSheet';
 
 function InvitedActions({member: {id, email}}) {
   const {t} = useTranslation('team');
-  const resend = useSave({request: resendCoachInvitation, successMessage: t('invite.done')});
-  const withdrawal = useSave({
+  const invitationSave = useSave({
+    request: resendCoachInvitation,
+    successMessage: t('invite.done'),
+  });
+  const withdrawalSave = useSave({
     request: withdrawCoachInvitation,
     successMessage: t('withdraw.done'),
     onSuccess: useNavigation().goBack,
@@ -25,7 +28,7 @@ function InvitedActions({member: {id, email}}) {
       tone: 'error',
     });
     if (isConfirmed) {
-      withdrawal.submit(id);
+      withdrawalSave.submit(id);
     }
   }
 
@@ -34,15 +37,15 @@ function InvitedActions({member: {id, email}}) {
       <DetailItem
         icon="email-sync-outline"
         title={t('invite.resend')}
-        isDisabled={resend.isPending}
+        isDisabled={invitationSave.isPending}
         requiresNetwork
-        onPress={() => resend.submit(id)}
+        onPress={() => invitationSave.submit(id)}
       />
       <DetailItem
         icon="email-remove-outline"
         tone="error"
         title={t('withdraw.action')}
-        isDisabled={withdrawal.isPending}
+        isDisabled={withdrawalSave.isPending}
         requiresNetwork
         onPress={confirmWithdrawal}
       />

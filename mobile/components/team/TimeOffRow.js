@@ -17,7 +17,7 @@ export function TimeOffRow({timeOff}) {
   const navigation = useNavigation();
   const {membershipId, coachName, startDate, endDate, coveredCount, uncoveredCount} = timeOff;
   const dateRangeText = listUniqueValues([startDate, endDate]).map(formatDay).join(' – ');
-  const removal = useSave({
+  const save = useSave({
     request: (input, options) => removeTimeOff(timeOff.id, input, options),
     successMessage: t('timeOff.removed'),
   });
@@ -49,7 +49,7 @@ export function TimeOffRow({timeOff}) {
     if (action === 'COVER') {
       navigation.navigate('AddTimeOff', {membershipId, startDate, endDate});
     } else if (action) {
-      removal.submit({returnSessions: action === 'RETURN'});
+      save.submit({returnSessions: action === 'RETURN'});
     }
   }
 
@@ -58,7 +58,7 @@ export function TimeOffRow({timeOff}) {
       leading={<Avatar name={coachName} colorIndex={timeOff.coachColorIndex} />}
       title={coachName}
       detail={dateRangeText}
-      isDisabled={removal.isPending}
+      isDisabled={save.isPending}
       onPress={chooseAction}
     >
       <StatusChipRow

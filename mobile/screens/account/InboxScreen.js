@@ -35,12 +35,10 @@ export function InboxScreen() {
   // Always reloaded on opening, so that the list has every notice that the bell counts.
   const inboxQuery = usePagedQuery(INBOX_QUERY, {staleTime: 0});
   const hasUnread = useApiQuery(UNREAD_COUNT_QUERY, {staleTime: 0}).data?.unreadCount > 0;
-  const markAllRead = useSave({request: markNotificationsRead});
+  const save = useSave({request: markNotificationsRead});
   return (
     <>
-      {hasUnread && (
-        <TopBarAction label={t('inbox.markAllRead')} onPress={() => markAllRead.submit({})} />
-      )}
+      {hasUnread && <TopBarAction label={t('inbox.markAllRead')} onPress={() => save.submit({})} />}
       <PagedList
         query={inboxQuery}
         items={insertDayHeadings(inboxQuery.data ?? [], timezone)}

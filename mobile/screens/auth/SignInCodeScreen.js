@@ -23,7 +23,7 @@ export function SignInCodeScreen({route}) {
   const services = useServices();
   const [code, setCode] = useState('');
   const {remainingSeconds, restartCountdown} = useCountdown(RESEND_DELAY_SECONDS);
-  const resend = useSave({
+  const codeRequest = useSave({
     request: requestSignInCode,
     successMessage: t('code.resent'),
     onSuccess: restartCountdown,
@@ -67,8 +67,8 @@ export function SignInCodeScreen({route}) {
         variant="plain"
         isCompact
         isDisabled={remainingSeconds > 0}
-        isLoading={resend.isPending}
-        onPress={() => resend.submit({email})}
+        isLoading={codeRequest.isPending}
+        onPress={() => codeRequest.submit({email})}
       />
     </KeyboardAwareScreen>
   );
