@@ -16,7 +16,7 @@ export function getSessionCountsQuery(businessId, {from, to, coachMembershipId})
   return defineQuery(`/businesses/${businessId}/session-counts`, {from, to, coachMembershipId});
 }
 
-export function getUnmarkedSessionsQuery(businessId, {coachMembershipId}) {
+export function getUnmarkedSessionsQuery(businessId, {coachMembershipId = null} = {}) {
   return definePagedQuery(`/businesses/${businessId}/unmarked-sessions`, {coachMembershipId});
 }
 
