@@ -39,6 +39,8 @@ async function expectTotal(amount) {
 test.each([
   ['64.35', 'S$64.35'],
   ['$1,200', 'S$1,200.00'],
+  ['1,200', 'S$1,200.00'],
+  ['12,50', 'S$12.50'],
   [' 40 ', 'S$40.00'],
 ])('a price typed as "%s" totals %s', async (unitPrice, expectedTotal) => {
   await startInvoice(unitPrice);
@@ -65,7 +67,7 @@ test('a percent above 100 is an inline error while other fields are still empty'
 });
 
 test('a malformed price is an inline error', async () => {
-  await startInvoice('12,50');
+  await startInvoice('12.5.0');
 
   await pressButton('Send invoice');
 

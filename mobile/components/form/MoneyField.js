@@ -6,9 +6,15 @@ import {useTranslation} from 'react-i18next';
 import {FieldFrame} from './FieldFrame';
 import {TextBox} from './TextBox';
 
+// In a region that writes 12,50, the decimal keypad of iOS has a comma and no point.
+const DECIMAL_COMMA_PATTERN = /^(\d*),(\d{0,2})$/;
+
 // Text that is not an amount stays as typed, so that the schema reports it.
 function parseAmount(text) {
-  return text.trim() === '' ? null : (parseCents(text) ?? text);
+  if (text.trim() === '') {
+    return null;
+  }
+  return parseCents(text.replace(DECIMAL_COMMA_PATTERN, '$1.$2')) ?? text;
 }
 
 function formatAmount(value) {
