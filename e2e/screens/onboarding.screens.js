@@ -21,7 +21,6 @@ test('a new owner', async ({app, capture}) => {
   await app.fillField('PayNow mobile number', '9123 4567');
   await app.tapButton(/^Timezone/);
   await capture('business-timezone');
-  await app.tapButton('Done');
   await app.tapButton('Create business');
   await app.expectText('Add your first student');
   await capture('home-empty');

@@ -53,6 +53,7 @@ export function CoachField({session, plannedSessions}) {
       }),
       queryDefinition: getPlanAvailabilityQuery(business.id, input),
       selectedId: field.value,
+      hasMultipleSessions: input.sessions.length > 1,
     });
     if (coachMembershipId) {
       field.onChange(coachMembershipId);

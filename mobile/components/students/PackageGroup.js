@@ -7,26 +7,27 @@ import {DetailGroup, DetailItem} from '../DetailGroup';
 import {Column} from '../layout/Flex';
 import {ProgressBar} from '../ProgressBar';
 
-function isExpired({expiresOn}, today) {
+function hasPackageExpired({expiresOn}, today) {
   return expiresOn !== null && expiresOn < today;
 }
 
 function PackageItem({creditPackage, today, onPress}) {
   const {t} = useTranslation('students');
   const {lessonsBought, lessonsUsed, purchasedOn, expiresOn} = creditPackage;
-  const hasExpired = isExpired(creditPackage, today);
+  const hasExpired = hasPackageExpired(creditPackage, today);
   const counts = {lessonsBought, lessonsUsed, lessonsLeft: lessonsBought - lessonsUsed};
+  const title = t(hasExpired ? 'package.unused' : 'package.left', counts);
   const usage = t('package.usage', {...counts, date: formatDate(purchasedOn)});
   const expiryKey = hasExpired ? 'package.expired' : 'package.expires';
   return (
-    <DetailItem title={t(hasExpired ? 'package.unused' : 'package.left', counts)} onPress={onPress}>
+    <DetailItem title={title} onPress={onPress}>
       <Column gap={6}>
         <AppText variant="detail" tone="secondaryText">
           {expiresOn ? t(expiryKey, {date: formatDate(expiresOn)}) : t('package.noExpiry')}
         </AppText>
         <ProgressBar
-          label={usage}
-          value={lessonsUsed}
+          label={title}
+          value={counts.lessonsLeft}
           maximum={lessonsBought}
           tone={hasExpired ? 'secondaryText' : 'primary'}
         />
@@ -42,7 +43,8 @@ function PackageItem({creditPackage, today, onPress}) {
 export function PackageGroup({packages, today, onSelect}) {
   const {t} = useTranslation('students');
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCurrent = item => item.lessonsUsed < item.lessonsBought && !isExpired(item, today);
+  const isCurrent = item =>
+    item.lessonsUsed < item.lessonsBought && !hasPackageExpired(item, today);
   const currentPackages = packages.filter(isCurrent);
   const pastPackages = packages.filter(item => !isCurrent(item)).reverse();
   return (

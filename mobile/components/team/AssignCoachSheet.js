@@ -73,6 +73,7 @@ export function AssignCoachSheet({initialSession, initialCoachId, onClose}) {
           selectedId={selectedId}
           currentId={session.coachMembershipId}
           pinnedId={initialCoachId}
+          hasMultipleSessions={scope === 'THIS_AND_FOLLOWING'}
           onSelect={id => form.setValue('coachMembershipId', id, {shouldDirty: true})}
         />
       </SheetBody>

@@ -42,11 +42,11 @@ function ConflictText({coach: {firstConflict, conflictDates}, isExpanded}) {
   );
 }
 
-function FreeCoachNotes({coach: {hasTaughtStudents, isAtLocation, travelLocation}}) {
+function FreeCoachNotes({coach: {hasTaughtStudents, isAtLocation, travelLocation}, context}) {
   const {t} = useTranslation('team');
   const reasons = [
     hasTaughtStudents && t('availability.hasTaughtStudents'),
-    isAtLocation && t('availability.isAtLocation'),
+    isAtLocation && t('availability.isAtLocation', {context}),
   ].filter(Boolean);
   return (
     <>
@@ -68,8 +68,9 @@ function FreeCoachNotes({coach: {hasTaughtStudents, isAtLocation, travelLocation
  * The lines under a coach's name in the picker. `coach` is an item of an availability query, and
  * `isExpanded` lists every date on which they have a conflict.
  */
-export function CoachAvailability({coach, isCurrent, isExpanded}) {
+export function CoachAvailability({coach, isCurrent, isExpanded, hasMultipleSessions}) {
   const {t} = useTranslation('team');
+  const context = hasMultipleSessions ? 'multiple' : undefined;
   return (
     <>
       <Row gap={6} isWrapping>
@@ -79,13 +80,13 @@ export function CoachAvailability({coach, isCurrent, isExpanded}) {
           <AvailabilityChip conflictType={coach.firstConflict?.type} />
         )}
         <AppText variant="detail" tone="secondaryText">
-          {t('availability.weekCount', {count: coach.weekSessionCount})}
+          {t('availability.weekCount', {count: coach.weekSessionCount, context})}
         </AppText>
       </Row>
       {coach.firstConflict ? (
         <ConflictText coach={coach} isExpanded={isExpanded} />
       ) : (
-        <FreeCoachNotes coach={coach} />
+        <FreeCoachNotes coach={coach} context={context} />
       )}
     </>
   );

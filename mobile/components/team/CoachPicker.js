@@ -16,6 +16,7 @@ export function CoachPicker({
   pinnedId,
   excludedId,
   nullOption,
+  hasMultipleSessions,
   onSelect,
 }) {
   const availabilityQuery = useApiQuery(queryDefinition, {
@@ -38,6 +39,7 @@ export function CoachPicker({
             coach={coach}
             isCurrent={coach.id === currentId}
             isExpanded={coach.id === selectedId}
+            hasMultipleSessions={hasMultipleSessions}
           />
         </CoachRow>
       )}

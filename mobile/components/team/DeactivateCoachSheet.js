@@ -45,6 +45,7 @@ export function DeactivateCoachSheet({member, onClose}) {
             queryDefinition={getReplacementsQuery(id)}
             selectedId={replacementMembershipId}
             pinnedId={ownerId}
+            hasMultipleSessions={upcomingSessionCount > 1}
             onSelect={selectReplacement}
           />
         </>

@@ -23,6 +23,7 @@ export function SubstitutePlan({timeOff, sessions, coaches, overrides, onChange}
       title: t('cover.oneForAll'),
       message: t('cover.title', {count: sessions.length}),
       queryDefinition: getSubstitutesQuery(timeOff),
+      hasMultipleSessions: true,
     });
     if (substituteId) {
       onChange(Object.fromEntries(sessions.map(session => [session.id, substituteId])));

@@ -42,8 +42,9 @@ function BusinessSettingsForm({business, navigation}) {
       <TextField
         name="address"
         label={t('address')}
-        icon="map-marker-outline"
         autoComplete="street-address"
+        multiline
+        submitBehavior="blurAndSubmit"
       />
       <TextField name="phone" label={t('phone')} icon="phone-outline" inputMode="tel" />
       <TextField

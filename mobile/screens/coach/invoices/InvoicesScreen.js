@@ -36,7 +36,7 @@ export function InvoicesScreen({navigation, route}) {
       {!hasNoInvoices && (
         <Column gap={6}>
           <SearchField label={t('list.search')} value={text} onChangeText={setText} />
-          <ChoiceChips options={statusOptions} value={status} onChange={setStatus} />
+          <ChoiceChips options={statusOptions} value={status} onChange={setStatus} isScrolling />
         </Column>
       )}
     </Column>

@@ -1,7 +1,9 @@
 import {formatDateAs} from '@otterlane/domain/dateFormats';
 import {useTranslation} from 'react-i18next';
 
+import {AppText} from '../../../components/AppText';
 import {Callout} from '../../../components/Callout';
+import {DetailGroup, DetailItem} from '../../../components/DetailGroup';
 import {Hero} from '../../../components/Hero';
 import {StudentBillingGroups} from '../../../components/invoices/StudentBillingGroups';
 import {QueryPlaceholder, QueryState} from '../../../components/layout/QueryState';
@@ -47,7 +49,11 @@ function StudentSummary({student}) {
       )}
       <StatTiles stats={stats} />
       {notes !== '' && (
-        <Callout icon="note-text-outline" title={t('detail.notes')} message={notes} />
+        <DetailGroup>
+          <DetailItem icon="note-text-outline" tone="secondaryText" label={t('detail.notes')}>
+            <AppText>{notes}</AppText>
+          </DetailItem>
+        </DetailGroup>
       )}
     </>
   );
