@@ -55,6 +55,8 @@ function describeRoute(route) {
     ...describeResponse(route),
     params: describePathParameters(route.url),
     security: route.config.access === allowAnyone ? [] : undefined,
+    // The deletion pages are HTML forms for a browser, and no part of the API.
+    hide: route.url.startsWith('/delete-account'),
   };
 }
 
