@@ -6,6 +6,7 @@ import rateLimit from '@fastify/rate-limit';
 import {MAX_BODY_BYTES} from '@otterlane/domain/limits';
 import Fastify, {LogController} from 'fastify';
 
+import {allowEmptyJsonBody} from './http/allowEmptyJsonBody.js';
 import {enforceAccessRules} from './http/enforceAccessRules.js';
 import {handleError, handleUnknownRoute} from './http/handleError.js';
 import {limitRequestBody} from './http/limitRequestBody.js';
@@ -37,6 +38,7 @@ export function createApp(dependencies) {
   app.decorate('clock', clock);
   app.decorate('config', config);
 
+  allowEmptyJsonBody(app);
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
