@@ -34,9 +34,19 @@ export function findCoveringClosure(closures, date, location) {
   );
 }
 
+/** Returns `{closureName}` if `series` skips `date`. The name is null for a fifth week. */
+export function findSkipReason(series, date, closures) {
+  if (series.skipFifthWeek && isInFifthWeek(date)) {
+    return {closureName: null};
+  }
+  const closure = findCoveringClosure(closures, date, series.location);
+  return closure && {closureName: closure.name};
+}
+
 /**
  * Lists the `{patternDate, date}` of each occurrence after `series.generatedThrough`, up to
  * `horizon`. Dates skipped for a closure or a fifth week do not count towards `occurrences`.
+ * Any `series.storedPatternDates` are left out.
  * The returned `generatedThrough` is the last pattern date that was examined.
  */
 export function listOccurrences(series, horizon, closures) {
@@ -48,15 +58,14 @@ export function listOccurrences(series, horizon, closures) {
   let patternDate = series.generatedThrough ?? addDays(series.startDate, -1);
   while (patternDate < lastDate && occurrences.length < remainingCount) {
     patternDate = addDays(patternDate, 1);
-    if (!series.patternWeekdays.includes(getWeekday(patternDate))) {
+    const isStored = series.storedPatternDates?.includes(patternDate);
+    if (isStored || !series.patternWeekdays.includes(getWeekday(patternDate))) {
       continue;
     }
     const date = getOccurrenceDate(patternDate, series.dayOffsets);
-    const closure = findCoveringClosure(closures, date, series.location);
-    if (series.skipFifthWeek && isInFifthWeek(date)) {
-      skippedDates.push({patternDate, date, closureName: null});
-    } else if (closure) {
-      skippedDates.push({patternDate, date, closureName: closure.name});
+    const skipReason = findSkipReason(series, date, closures);
+    if (skipReason) {
+      skippedDates.push({patternDate, date, ...skipReason});
     } else {
       occurrences.push({patternDate, date});
     }

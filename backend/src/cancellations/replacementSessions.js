@@ -4,6 +4,7 @@ import {groupByKey, listUniqueValues} from '@otterlane/domain/collections';
 import {formatInstant} from '@otterlane/domain/dateFormats';
 
 import {generateSessions} from '../scheduling/generateSessions.js';
+import {listAffectedBookings, notifyRosterChange} from '../scheduling/notifyRosterChange.js';
 import {lockSessions} from '../scheduling/sessionLocksSql.js';
 import {listSessionRecords} from '../scheduling/sessionRecordsSql.js';
 import {isUnmarkedAndActive} from '../scheduling/sessionScope.js';
@@ -32,11 +33,19 @@ function createNotes({business}, originals, replacements, prefix) {
   return notesById;
 }
 
+/** A student who joined the series after every original gets no notice that has their notes. */
+function notifyLaterStudents(transaction, context, type, {originals, replacements}) {
+  const notifiedIds = new Set(originals.flatMap(session => session.studentIds));
+  const bookings = listAffectedBookings(replacements, id => !notifiedIds.has(id));
+  return notifyRosterChange(transaction, context, type, bookings);
+}
+
 /** Call with the records that a closure is about to cancel. Returns the notes for their notice. */
 export async function addReplacementSessions(transaction, context, originals) {
   await adjustGeneratedCounts(transaction, originals, -1);
   const seriesList = await reopenSeries(transaction, listSeriesIds(originals), context.today);
   const replacements = await generateSessions(transaction, context, seriesList);
+  await notifyLaterStudents(transaction, context, 'STUDENT_ADDED', {originals, replacements});
   return createNotes(context, originals, replacements, 'replaced by');
 }
 
@@ -56,5 +65,6 @@ export async function removeReplacementSessions(transaction, context, originals)
   await deleteSessions(transaction, replacementIds);
   await adjustGeneratedCounts(transaction, replacements, -1);
   await rewindSeries(transaction, seriesIds);
+  await notifyLaterStudents(transaction, context, 'STUDENT_REMOVED', {originals, replacements});
   return createNotes(context, originals, replacements, 'instead of');
 }

@@ -50,7 +50,7 @@ export function reopenSeries(transaction, seriesIds, today) {
 
 /**
  * Returns the ids of the last sessions of each series, as many as it has above its count. Leaves
- * out one that has started, was moved on its own, or has a student from outside the series.
+ * out one that has started, was moved on its own, or has a substitute or a make-up student.
  */
 export async function listSurplusSessionIds(database, seriesIds, now) {
   const rows = await queryRows(
@@ -62,6 +62,7 @@ export async function listSurplusSessionIds(database, seriesIds, now) {
           LIMIT greatest(series.generated_count - series.occurrences, 0)
         ) s
         WHERE series.id = ANY (${seriesIds}) AND s.starts_at > ${now} AND NOT s.is_exception
+          AND s.regular_coach_membership_id IS NULL
           AND ARRAY(SELECT student_id FROM session_students WHERE session_id = s.id)
             <@ series.student_ids`,
   );

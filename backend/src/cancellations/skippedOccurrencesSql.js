@@ -9,7 +9,9 @@ export function insertSkippedOccurrences(transaction, occurrences) {
         FROM json_to_recordset(${JSON.stringify(occurrences)}) AS input (
           "seriesId" uuid, "patternDate" date, date date
         )
-        JOIN series ON series.id = input."seriesId"`,
+        JOIN series ON series.id = input."seriesId"
+        ON CONFLICT (series_id, pattern_date)
+        DO UPDATE SET date = excluded.date, location = excluded.location`,
   );
 }
 

@@ -29,6 +29,14 @@ export function findOutgoingEmail(database, emailId) {
   return queryRow(database, sql`SELECT * FROM outgoing_emails WHERE id = ${emailId}`);
 }
 
+export function deleteQueuedReminderEmails(transaction, sessionIds) {
+  return executeStatement(
+    transaction,
+    sql`DELETE FROM outgoing_emails
+        WHERE type = 'REMINDER' AND payload ->> 'sessionId' = ANY (${sessionIds})`,
+  );
+}
+
 export function deleteOutgoingEmail(database, emailId) {
   return executeStatement(database, sql`DELETE FROM outgoing_emails WHERE id = ${emailId}`);
 }

@@ -2,7 +2,7 @@ import {discardMarks} from '../attendance/discardMarks.js';
 import {endSeries} from '../cancellations/seriesCountsSql.js';
 import {saveSessionChanges} from './saveSessionChanges.js';
 import {assertDiscardConfirmed, assertSessionNotCancelled} from './sessionAssertions.js';
-import {isUnmarkedAndActive, lockSessionScope} from './sessionScope.js';
+import {lockSessionScope} from './sessionScope.js';
 import {findSessionView} from './sessionViewsSql.js';
 
 /**
@@ -20,16 +20,17 @@ export async function cancelSessionRecords(transaction, context, sessions, reaso
   await saveSessionChanges(transaction, context, 'CANCELLED', changes);
 }
 
-/** With THIS_AND_FOLLOWING, also cancels the later unmarked sessions and ends the series. */
+/** With THIS_AND_FOLLOWING, also cancels the later sessions and ends the series. */
 export async function cancelSession(transaction, context, sessionId, input) {
   const sessionScope = await lockSessionScope(transaction, context, sessionId, input);
   const {selected, following, isSeriesChange} = sessionScope;
   assertSessionNotCancelled(selected);
-  if (selected.markedStudentIds.length > 0) {
-    assertDiscardConfirmed(selected, input.discardMarks);
+  const sessions = [selected, ...following.filter(session => !session.cancelledAt)];
+  const markedSession = sessions.find(session => session.markedStudentIds.length > 0);
+  if (markedSession) {
+    assertDiscardConfirmed(markedSession, input.discardMarks);
   }
 
-  const sessions = [selected, ...following.filter(isUnmarkedAndActive)];
   await cancelSessionRecords(transaction, context, sessions, input.reason);
   if (isSeriesChange) {
     await endSeries(transaction, selected.seriesId, selected.startsAt);

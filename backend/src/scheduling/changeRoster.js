@@ -6,7 +6,7 @@ import {updateRecord} from '../database/updateRecord.js';
 import {createConflictError, createFieldError, createNotFoundError} from '../http/ApiError.js';
 import {assertActiveStudents} from '../students/assertActiveStudents.js';
 import {listConflicts} from './conflictsSql.js';
-import {notifySessionChanges} from './notifySessionChanges.js';
+import {listAffectedBookings, notifyRosterChange} from './notifyRosterChange.js';
 import {addToRosters, removeFromRosters} from './rosterSql.js';
 import {findSeries, removeStudentFromSeries} from './seriesSql.js';
 import {assertDiscardConfirmed, assertSessionNotCancelled} from './sessionAssertions.js';
@@ -18,18 +18,6 @@ function assertRosterHasSpace({studentIds}) {
     const message = `a session has at most ${MAX_STUDENTS_PER_SESSION} students`;
     throw createFieldError('ROSTER_FULL', 'studentId', message);
   }
-}
-
-// Notices and conflicts concern only this student's part in the sessions that will take place.
-function listStudentBookings(sessions, studentId) {
-  return sessions
-    .filter(session => session.status !== 'CANCELLED')
-    .map(session => ({...session, studentIds: [studentId]}));
-}
-
-function notifyRosterChange(transaction, context, type, bookings) {
-  const changes = bookings.map(booking => ({before: booking, after: booking}));
-  return notifySessionChanges(transaction, context, type, changes);
 }
 
 export async function addSessionStudent(transaction, context, sessionId, input) {
@@ -52,7 +40,9 @@ export async function addSessionStudent(transaction, context, sessionId, input) 
     await updateRecord(transaction, 'series', series.id, {studentIds});
   }
 
-  const bookings = listStudentBookings(sessions, studentId);
+  const bookings = sessions
+    .filter(session => !session.cancelledAt)
+    .map(session => ({...session, studentIds: [studentId]}));
   await notifyRosterChange(transaction, context, 'STUDENT_ADDED', bookings);
   return {
     ...(await findSessionView(transaction, context, sessionId)),
@@ -88,7 +78,7 @@ export async function removeSessionStudent(transaction, context, sessionId, inpu
     await removeStudentFromSeries(transaction, {businessId, seriesId, studentId});
   }
 
-  const bookings = listStudentBookings(sessions, studentId);
+  const bookings = listAffectedBookings(sessions, id => id === studentId);
   await notifyRosterChange(transaction, context, 'STUDENT_REMOVED', bookings);
   return findSessionView(transaction, context, sessionId);
 }

@@ -39,10 +39,8 @@ export function planSeriesSessions({business, today}, series, closures) {
   };
 }
 
-/** Returns the new sessions. The caller holds the schedule lock. */
-export async function generateSessions(transaction, context, seriesList) {
-  const closures = await listClosures(transaction, context.business.id);
-  const plans = seriesList.map(series => planSeriesSessions(context, series, closures));
+/** Stores results of planSeriesSessions, and returns the new sessions. */
+export async function saveGenerationPlans(transaction, context, plans) {
   const sessions = plans.flatMap(plan => plan.sessions);
   const progressRows = plans.map(plan => plan.progress);
   const closedDates = plans
@@ -52,4 +50,11 @@ export async function generateSessions(transaction, context, seriesList) {
   await insertSkippedOccurrences(transaction, closedDates);
   await updateSeriesProgress(transaction, progressRows);
   return sessions;
+}
+
+/** Returns the new sessions. The caller holds the schedule lock. */
+export async function generateSessions(transaction, context, seriesList) {
+  const closures = await listClosures(transaction, context.business.id);
+  const plans = seriesList.map(series => planSeriesSessions(context, series, closures));
+  return saveGenerationPlans(transaction, context, plans);
 }

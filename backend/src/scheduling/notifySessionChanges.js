@@ -62,6 +62,18 @@ function createCoachDigest(coach, allChanges, allStudents, timezone) {
   };
 }
 
+// A coach who is also a parent gets one notice, which opens the coach's side of the app.
+function mergeDigests(digests) {
+  return [...groupByKey(digests, digest => digest.recipient.email).values()].map(group => {
+    const students = group.flatMap(digest => digest.students);
+    return {
+      ...group.at(-1),
+      students: [...new Map(students.map(student => [student.id, student])).values()],
+      changes: listUniqueValues(group.flatMap(digest => digest.changes)),
+    };
+  });
+}
+
 /**
  * Sends one notice to each parent and coach whom `changes` affect, except the coach who made them.
  * A parent's notice names only their own children.
@@ -81,7 +93,7 @@ export async function notifySessionChanges(transaction, context, type, changes) 
     .filter(coach => changes.some(change => isCoachAffected(coach, change)))
     .map(coach => createCoachDigest(coach, changes, students, business.timezone));
 
-  const notices = [...parentDigests, ...coachDigests].map(digest => ({
+  const notices = mergeDigests([...parentDigests, ...coachDigests]).map(digest => ({
     recipient: digest.recipient,
     type,
     subject: digest.subject,

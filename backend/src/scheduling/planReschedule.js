@@ -10,6 +10,7 @@ import {getOccurrenceDate, listCurrentWeekdays} from '@otterlane/domain/recurren
 import {createConflictError, createFieldError} from '../http/ApiError.js';
 import {assertActiveCoach} from '../team/assertActiveCoach.js';
 import {assignCoachOnce, assignRegularCoach, replaceRegularCoach} from './coachAssignment.js';
+import {planSkippedDates} from './planSkippedDates.js';
 import {findSeries} from './seriesSql.js';
 import {assertSessionNotCancelled} from './sessionAssertions.js';
 import {isUnmarkedAndActive} from './sessionScope.js';
@@ -44,17 +45,21 @@ function assertDistinctWeekdays(series) {
   }
 }
 
-function planSeriesMove({timezone}, series, {selected, following}, input) {
+async function planSeriesMove(database, context, {selected, following}, input) {
+  const {timezone} = context.business;
+  const series = await findSeries(database, selected.seriesId);
+  const newDate = getLocalDate(input.startsAt, timezone);
   const startTime = getLocalTime(input.startsAt, timezone);
   const movedWeekday = getWeekday(selected.patternDate);
   const dayOffsets = {
     ...series.dayOffsets,
-    [movedWeekday]: calculateDayOffset(series, selected, getLocalDate(input.startsAt, timezone)),
+    [movedWeekday]: calculateDayOffset(series, selected, newDate),
   };
   assertDistinctWeekdays({...series, dayOffsets});
 
   const followingChanges = following
-    .filter(session => isUnmarkedAndActive(session) && !session.isException)
+    .filter(session => isUnmarkedAndActive(session) || session.isCancelledByClosure)
+    .filter(session => !session.isException)
     .map(session => {
       const date =
         getWeekday(session.patternDate) === movedWeekday
@@ -64,14 +69,23 @@ function planSeriesMove({timezone}, series, {selected, following}, input) {
       return {before: session, after: moveSession(session, startsAt, input, replaceRegularCoach)};
     });
   const moved = moveSession(selected, input.startsAt, input, assignRegularCoach);
-  const {location, durationMin, coachMembershipId} = input;
-  return {
-    changes: [{before: selected, after: {...moved, isException: false}}, ...followingChanges],
-    seriesChanges: {startTime, dayOffsets, location, durationMin, coachMembershipId},
+  const isException = newDate !== getOccurrenceDate(selected.patternDate, dayOffsets);
+  const changes = [{before: selected, after: {...moved, isException}}, ...followingChanges];
+  const seriesChanges = {
+    startTime,
+    dayOffsets,
+    location: input.location ?? series.location,
+    durationMin: input.durationMin ?? series.durationMin,
+    coachMembershipId: input.coachMembershipId ?? series.coachMembershipId,
   };
+  const movedSeries = {...series, ...seriesChanges};
+  return {seriesChanges, ...(await planSkippedDates(database, context, movedSeries, changes))};
 }
 
-/** Validates a move. Returns `changes` as `{before, after}` records, and any `seriesChanges`. */
+/**
+ * Validates a move, and returns `changes` as `{before, after}` records. A series move also has
+ * `seriesChanges` and the fields of planSkippedDates.
+ */
 export async function planReschedule(database, context, sessionScope, input) {
   const {selected, isSeriesChange} = sessionScope;
   assertSessionNotCancelled(selected);
@@ -83,8 +97,7 @@ export async function planReschedule(database, context, sessionScope, input) {
   }
 
   if (isSeriesChange) {
-    const series = await findSeries(database, selected.seriesId);
-    return planSeriesMove(context.business, series, sessionScope, input);
+    return planSeriesMove(database, context, sessionScope, input);
   }
   const moved = moveSession(selected, input.startsAt, input, assignCoachOnce);
   return {changes: [{before: selected, after: {...moved, isException: true}}]};

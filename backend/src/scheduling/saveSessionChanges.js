@@ -1,4 +1,5 @@
 import {clearMovedAbsences} from '../families/clearMovedAbsences.js';
+import {deleteQueuedReminderEmails} from '../notifications/deliverySql.js';
 import {listCoaches} from '../team/coachesSql.js';
 import {assignRegularCoach} from './coachAssignment.js';
 import {notifySessionChanges} from './notifySessionChanges.js';
@@ -25,7 +26,10 @@ async function replaceDeactivatedCoaches(database, {business}, changes) {
 export async function saveSessionChanges(transaction, context, noticeType, changes) {
   const finalChanges = await replaceDeactivatedCoaches(transaction, context, changes);
   const sessions = finalChanges.map(change => change.after);
+  const sessionIds = sessions.map(session => session.id);
   await updateSessionRecords(transaction, context, sessions);
   await clearMovedAbsences(transaction, context, finalChanges);
+  // A queued reminder has a lower priority, and would arrive after the notice that outdates it.
+  await deleteQueuedReminderEmails(transaction, sessionIds);
   await notifySessionChanges(transaction, context, noticeType, finalChanges);
 }

@@ -49,6 +49,15 @@ export function removeStudentFromSeries(transaction, {businessId, seriesId, stud
   );
 }
 
+export async function listPatternDates(database, seriesId, excludedSessionIds) {
+  const rows = await queryRows(
+    database,
+    sql`SELECT pattern_date FROM sessions
+        WHERE series_id = ${seriesId} AND id <> ALL (${excludedSessionIds})`,
+  );
+  return rows.map(row => row.patternDate);
+}
+
 export function listClosures(database, businessId) {
   return queryRows(database, sql`SELECT * FROM closures WHERE business_id = ${businessId}`);
 }

@@ -5,6 +5,7 @@ const rosterEntrySchema = z.object({
   id: z.string(),
   name: z.string(),
   outcome: outcomeSchema,
+  creditPackageId: z.string().nullable(),
   isAutoMarked: z.boolean(),
   isAbsenceReported: z.boolean(),
   absenceNote: z.string().nullable(),

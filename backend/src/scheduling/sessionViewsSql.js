@@ -60,6 +60,7 @@ function selectRoster({membership, today}) {
     SELECT json_agg(student.id ORDER BY student.sort_name, student.id) AS student_ids,
       json_agg(json_build_object(
         'id', student.id, 'name', student.name, 'outcome', a.outcome,
+        'creditPackageId', a.credit_package_id,
         'isAutoMarked', a.id IS NOT NULL AND a.recorded_by IS NULL,
         'isAbsenceReported', r.absence_reported_at IS NOT NULL, 'absenceNote', r.absence_note
         ${canViewBalances ? balanceFields : empty}

@@ -4,6 +4,7 @@ import {beforeEach, test} from 'node:test';
 import {
   changeSession,
   createCoach,
+  createPackage,
   createSchool,
   createSession,
   createStudent,
@@ -123,4 +124,18 @@ test('a coach without viewStudents gets no balances on the roster', async () => 
   const marked = await markSession(coach, ownSession, 'ATTENDED');
 
   assert.equal(marked.students[0].remainingCredits, undefined);
+});
+
+test('a mark names the package that paid for it', async () => {
+  const school = await createSchool(server);
+  const student = await createStudent(school);
+  const creditPackage = await createPackage(school, student);
+
+  const session = await markSession(
+    school.owner,
+    await createSession(school, [student]),
+    'ATTENDED',
+  );
+
+  assert.equal(session.students[0].creditPackageId, creditPackage.id);
 });

@@ -18,6 +18,7 @@ import {
   markSession,
 } from '../support/fixtures.js';
 import {setUpTestServer} from '../support/setUpTestServer.js';
+import {assignCoach, createTeam} from '../support/teamFixtures.js';
 
 const server = await setUpTestServer();
 let school;
@@ -202,6 +203,58 @@ test('a replacement with a make-up student stays', async () => {
   const {closure, replacement} = await closeSecondOccurrence();
   const {id: studentId} = await createStudent(school, {name: 'Ben Koh'});
   await changeSession(school.owner, replacement, 'add-student', {studentId, scope: 'THIS_ONLY'});
+
+  await removeClosure(school, closure);
+
+  assert.deepEqual(await listActiveDates(school), ['1 Mar', '8 Mar', '15 Mar', '22 Mar']);
+});
+
+test('the parent of a late joiner is told of a replacement session', async () => {
+  const school = await createSchool(server);
+  const {student, parent} = await createFamily(school);
+  await createSeries(school, [await createStudent(school, {name: 'Ben Goh'})], {
+    weekdays: [1],
+    occurrences: 3,
+  });
+  const third = (await listSessions(school))[2];
+  await changeSession(school.owner, third, 'add-student', {
+    studentId: student.id,
+    scope: 'THIS_AND_FOLLOWING',
+  });
+  await parent.post('/notifications/read', {});
+
+  await createClosure(school);
+
+  assert.equal((await parent.get('/family/bookings')).items.length, 2);
+  assert.deepEqual(await parent.get('/notifications/unread-count'), {unreadCount: 1});
+});
+
+test('the parent of a late joiner is told when a replacement session is removed', async () => {
+  const school = await createSchool(server);
+  const {student, parent} = await createFamily(school);
+  await createSeries(school, [await createStudent(school, {name: 'Ben Goh'})], {
+    weekdays: [1],
+    occurrences: 3,
+  });
+  const closure = await createClosure(school);
+  const third = (await listSessions(school))[2];
+  await changeSession(school.owner, third, 'add-student', {
+    studentId: student.id,
+    scope: 'THIS_AND_FOLLOWING',
+  });
+  await parent.post('/notifications/read', {});
+
+  await removeClosure(school, closure);
+
+  assert.equal((await parent.get('/family/bookings')).items.length, 1);
+  assert.deepEqual(await parent.get('/notifications/unread-count'), {unreadCount: 1});
+});
+
+test('a replacement session that has a substitute stays', async () => {
+  const {school, nurul, student} = await createTeam(server);
+  await createSeries(school, [student], {weekdays: [1], occurrences: 3});
+  const closure = await createClosure(school);
+  await assignCoach(school, (await listSessions(school)).at(-1), nurul);
 
   await removeClosure(school, closure);
 

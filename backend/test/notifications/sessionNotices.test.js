@@ -1,17 +1,20 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
 
+import {addChild} from '../support/familyFixtures.js';
 import {
   changeSession,
   createCoach,
   createFamily,
   createSchool,
   createSeries,
+  createSession,
   createStudent,
   listNotifications,
   listSessions,
 } from '../support/fixtures.js';
 import {setUpTestServer} from '../support/setUpTestServer.js';
+import {createCoachSession, createTeam} from '../support/teamFixtures.js';
 
 const server = await setUpTestServer();
 let school;
@@ -81,4 +84,38 @@ test('a coach is not told of their own cancellation', async () => {
   await changeSession(coach, session, 'cancel', {reason: 'Unwell'});
 
   assert.deepEqual(await listNotifications(coach, 'CANCELLED'), []);
+});
+
+test('archiving a student tells the coach whose lesson it removes', async () => {
+  const {school, daniel, student} = await createTeam(server);
+  await createCoachSession(school, daniel, [student], '16:00');
+
+  await school.owner.post(`/students/${student.id}/archive`, {});
+
+  assert.equal((await daniel.get('/notifications')).items.length, 1);
+});
+
+test('a coach who teaches their own child gets one notice of a move', async () => {
+  const school = await createSchool(server);
+  const coach = await createCoach(school);
+  const session = await createCoachSession(school, coach, [await addChild(school, coach)], '16:00');
+
+  await changeSession(school.owner, session, 'reschedule', {
+    startsAt: '2027-03-02T16:00:00+08:00',
+    scope: 'THIS_ONLY',
+  });
+
+  assert.equal((await listNotifications(coach, 'RESCHEDULED')).length, 1);
+});
+
+test("an inbox row opens a linked child while a sibling's invitation is pending", async () => {
+  const school = await createSchool(server);
+  const {student, parent} = await createFamily(school, {name: 'Zoe Lim'});
+  const sibling = await createStudent(school, {parentEmail: parent.user.email});
+  const session = await createSession(school, [student, sibling]);
+
+  await changeSession(school.owner, session, 'cancel', {reason: 'Lightning'});
+
+  const [notice] = await listNotifications(parent, 'CANCELLED');
+  assert.equal((await parent.get(`/students/${notice.payload.studentId}`)).name, 'Zoe Lim');
 });

@@ -215,3 +215,19 @@ test('the upcoming reminders are the nearest 40', async () => {
   assert.equal(items[0].remindAt, '2027-03-05T02:00:00.000Z');
   assert.equal(items.at(-1).remindAt, '2027-04-28T08:00:00.000Z');
 });
+
+test('a queued reminder email is not sent once its lesson is cancelled', async () => {
+  const school = await createSchool(server);
+  const {student, parent} = await createFamily(school);
+  const session = await createSession(school, [student]);
+  await server.runJob('sendReminders');
+  await changeSession(school.owner, session, 'cancel', {reason: 'Lightning'});
+
+  await server.drainJobs();
+
+  const subjects = server.mailer.listEmailsTo(parent.user.email).map(email => email.subject);
+  assert.deepEqual(
+    subjects.filter(subject => subject.includes('reminder')),
+    [],
+  );
+});

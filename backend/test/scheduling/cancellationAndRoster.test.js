@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
 
+import {listActiveDates} from '../support/cancellationFixtures.js';
 import {
   changeSession,
   createSchool,
@@ -118,4 +119,20 @@ test('refuses to remove the last student', async () => {
   const session = await removeStudent(sessions[0], students[0]);
 
   await assert.rejects(removeStudent(session, students[1]), {status: 409, code: 'LAST_STUDENT'});
+});
+
+test('ending a series with discardMarks cancels a later session that has one excused student', async () => {
+  const school = await createSchool(server);
+  const students = [await createStudent(school), await createStudent(school, {name: 'Ben Goh'})];
+  await createSeries(school, students, {weekdays: [1], occurrences: 3});
+  const [first, , third] = await listSessions(school);
+  await markSession(school.owner, {...third, students: [third.students[0]]}, 'EXCUSED');
+
+  await changeSession(school.owner, first, 'cancel', {
+    reason: 'Class ended',
+    scope: 'THIS_AND_FOLLOWING',
+    discardMarks: true,
+  });
+
+  assert.deepEqual(await listActiveDates(school), []);
 });
