@@ -14,7 +14,11 @@ async function leaveBusinesses(transaction, {user, now}) {
     const message = `business ${ownerMembership.businessId} must be transferred or closed first`;
     throw createConflictError('OWNS_BUSINESS', message);
   }
-  for (const membership of memberships.filter(({status}) => status === 'ACTIVE')) {
+  // Leaving locks a schedule. Business id order keeps two deletions from deadlocking.
+  const activeMemberships = memberships
+    .filter(({status}) => status === 'ACTIVE')
+    .sort((first, second) => first.businessId.localeCompare(second.businessId));
+  for (const membership of activeMemberships) {
     const {business} = membership;
     const today = getLocalDate(now, business.timezone);
     await leaveBusiness(transaction, {user, now, today, business, membership});

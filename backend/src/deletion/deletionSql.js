@@ -1,17 +1,13 @@
 import {executeStatement, queryRows, raw, sql} from '../database/query.js';
-
-function createWholeWordPattern(texts) {
-  const alternatives = texts
-    .filter(Boolean)
-    .map(text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
-  return `(?<!\\w)(${alternatives.join('|')})(?!\\w)`;
-}
+import {createWholeWordPattern} from './createWholeWordPattern.js';
 
 /** Removes the user's email and name from the free text on the records of their children. */
 export function redactChildRecords(transaction, {id, email, name}) {
-  const pattern = createWholeWordPattern([email, name]);
-  const redactColumn = column =>
-    sql`${raw(column)} = regexp_replace(${raw(column)}, ${pattern}, '[deleted]', 'gi')`;
+  const referencePattern = createWholeWordPattern([email, name]);
+  // In a sentence, a one-word name such as May or Will can be an ordinary word.
+  const pattern = createWholeWordPattern([email, name.includes(' ') && name]);
+  const redactColumn = (column, columnPattern = pattern) =>
+    sql`${raw(column)} = regexp_replace(${raw(column)}, ${columnPattern}, '[deleted]', 'gi')`;
   return executeStatement(
     transaction,
     sql`WITH children AS (
@@ -23,9 +19,10 @@ export function redactChildRecords(transaction, {id, email, name}) {
           UPDATE session_students SET ${redactColumn('absence_note')}
           WHERE student_id IN (TABLE children) AND absence_note ~* ${pattern}
         )
-        UPDATE invoices SET ${redactColumn('payment_ref')}, ${redactColumn('claim_rejection_reason')}
+        UPDATE invoices
+        SET ${redactColumn('payment_ref', referencePattern)}, ${redactColumn('claim_rejection_reason')}
         WHERE student_id IN (TABLE children)
-          AND (payment_ref ~* ${pattern} OR claim_rejection_reason ~* ${pattern})`,
+          AND (payment_ref ~* ${referencePattern} OR claim_rejection_reason ~* ${pattern})`,
   );
 }
 
@@ -51,7 +48,8 @@ export function detachMemberships(transaction, userId) {
   return executeStatement(
     transaction,
     sql`UPDATE memberships
-        SET user_id = NULL, former_user_id = ${userId}, email = '', status = 'DEACTIVATED'
+        SET user_id = NULL, former_user_id = ${userId}, email = '', status = 'DEACTIVATED',
+          is_transfer_offered = false
         WHERE user_id = ${userId} OR former_user_id = ${userId}`,
   );
 }

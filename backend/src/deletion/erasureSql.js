@@ -1,4 +1,5 @@
 import {executeStatement, queryRows, raw, sql} from '../database/query.js';
+import {createWholeWordPattern} from './createWholeWordPattern.js';
 
 export function listErasableUsers(database, deletedBefore) {
   return queryRows(
@@ -11,28 +12,31 @@ export function listErasableBusinesses(database, closedBefore) {
   return queryRows(database, sql`SELECT id FROM businesses WHERE closed_at <= ${closedBefore}`);
 }
 
-// Only a coach's name is shown to others without their email, and only within their businesses.
-function matchUserMention(jsonColumn, {id, email, name, deletedAt}) {
-  const matchText = text =>
-    sql`strpos(${raw(jsonColumn)}::text, nullif(${JSON.stringify(text).slice(1, -1)}, '')) > 0`;
+// A name appears without its email only in a coach's businesses and in a parent's absence note.
+function matchUserMention({id, email, name, deletedAt}, jsonColumn, hasAbsenceNote) {
+  const json = raw(jsonColumn);
+  const escapedName = JSON.stringify(name).slice(1, -1);
   return sql`created_at <= ${deletedAt} AND (
-    ${matchText(email)} OR (
+    strpos(${json}::text, ${email}) > 0
+    OR (
       business_id IN (SELECT business_id FROM memberships WHERE former_user_id = ${id})
-      AND ${matchText(name)}
-    )
+      OR ${hasAbsenceNote}
+    ) AND ${json}::text ~ ${createWholeWordPattern([email, escapedName])}
   )`;
 }
 
 /** Deletes other users' notices and stored responses that mention the user, then blanks the user. */
 export function eraseUser(transaction, user) {
+  const noticeCondition = matchUserMention(user, 'payload', sql`type = 'ABSENCE_REPORTED'`);
+  const responseCondition = matchUserMention(user, 'response', sql`route LIKE '%/sessions/%'`);
   return executeStatement(
     transaction,
     sql`WITH deleted_notifications AS (
-          DELETE FROM notifications WHERE ${matchUserMention('payload', user)}
+          DELETE FROM notifications WHERE ${noticeCondition}
         ), deleted_emails AS (
-          DELETE FROM outgoing_emails WHERE ${matchUserMention('payload', user)}
+          DELETE FROM outgoing_emails WHERE ${noticeCondition}
         ), deleted_keys AS (
-          DELETE FROM idempotency_keys WHERE ${matchUserMention('response', user)}
+          DELETE FROM idempotency_keys WHERE ${responseCondition}
         )
         UPDATE users SET email = '', name = '' WHERE id = ${user.id}`,
   );

@@ -19,7 +19,10 @@ async function notifyClosing(transaction, context) {
   const studentIds = await listActiveStudentIds(transaction, business.id);
   const parents = await listParentRecipients(transaction, studentIds);
   const staff = await listStaffRecipients(transaction, business.id);
-  const coaches = staff.filter(({membershipId}) => membershipId !== membership.id);
+  const coaches = staff.filter(
+    ({membershipId, email}) =>
+      membershipId !== membership.id && !parents.some(parent => parent.email === email),
+  );
   const notices = [...parents, ...coaches].map(recipient => ({
     recipient,
     type: 'BUSINESS_CLOSED',

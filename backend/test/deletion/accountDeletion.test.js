@@ -140,3 +140,30 @@ test('erasure leaves alone a new account with the same email', async () => {
 
   assert.equal((await listNotifications(newUser, 'INVITE')).length, 1);
 });
+
+test('a coach with a transfer offer from a closed business can delete their account', async () => {
+  const school = await createSchool(server);
+  const coach = await createCoach(school);
+  await school.owner.post(`${school.path}/transfer`, {membershipId: coach.membership.id});
+  await school.owner.post(`${school.path}/close`, {name: 'Test Swim'});
+
+  await coach.delete('/me');
+
+  await assert.rejects(coach.get('/me'), {status: 401});
+});
+
+test('two coaches of the same two schools can delete their accounts concurrently', async () => {
+  for (let attempt = 0; attempt < 15; attempt += 1) {
+    server.clock.setInstant('2027-03-01T09:00:00+08:00');
+    const schools = [await createSchool(server), await createSchool(server)];
+    const coaches = [await createCoach(schools[0]), await createCoach(schools[1])];
+    server.clock.setInstant('2027-03-01T09:30:00+08:00');
+    for (const [index, coach] of coaches.entries()) {
+      const {owner, path} = schools[1 - index];
+      const {id} = await owner.post(`${path}/memberships`, {email: coach.user.email});
+      await coach.post(`/invitations/${id}/answer`, {isAccepted: true});
+    }
+
+    await assert.doesNotReject(Promise.all(coaches.map(coach => coach.delete('/me'))));
+  }
+});

@@ -3,6 +3,7 @@ import {test} from 'node:test';
 
 import {seedDemoSchool} from '../../../dev/demo/seedDemoSchool.js';
 import {TEST_LOGINS} from '../../../dev/demo/testLogins.js';
+import {addChild} from '../support/familyFixtures.js';
 import {
   createCoach,
   createFamily,
@@ -70,4 +71,14 @@ test('erasure leaves an open business alone', async () => {
   await runErasureJob();
 
   assert.equal((await getStudent(school, student)).name, 'Ava Lim');
+});
+
+test('a coach who is also a parent gets one notice of a closed business', async () => {
+  const school = await createSchool(server);
+  const coach = await createCoach(school);
+  await addChild(school, coach);
+
+  await school.owner.post(`${school.path}/close`, {name: 'Test Swim'});
+
+  assert.equal((await listNotifications(coach, 'BUSINESS_CLOSED')).length, 1);
 });
