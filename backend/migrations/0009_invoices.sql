@@ -59,6 +59,7 @@ CREATE TABLE invoices (
 CREATE INDEX ON invoices (business_id, sort_instant, sequence_number);
 CREATE INDEX ON invoices (business_id, status, sort_instant, sequence_number);
 CREATE INDEX ON invoices (student_id, sort_instant, sequence_number);
+CREATE INDEX ON invoices (student_id) WHERE status = 'DRAFT';
 CREATE UNIQUE INDEX ON invoices (renewed_from_package_id) WHERE status <> 'VOID';
 CREATE UNIQUE INDEX ON invoices (kept_package_id) WHERE status <> 'VOID';
 -- Deleting a package looks up void invoices too, which the unique indexes leave out.

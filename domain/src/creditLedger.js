@@ -1,6 +1,6 @@
 // A ledger is one student's `{packages, lessons}`. `packages` are in purchase order. `lessons` are
-// the marks that cost a credit, in time order, as `{startsAt, date, creditPackageId}`; a null
-// `creditPackageId` is an owed lesson. The exported functions change the ledger in place.
+// the marks that cost a credit, in time order, as `{startsAt, date, recordedAt, creditPackageId}`;
+// a null `creditPackageId` is an owed lesson. The exported functions change the ledger in place.
 
 const NO_EXPIRY = '9999-12-31';
 
@@ -35,9 +35,9 @@ export function settleOwedLessons(ledger) {
 /**
  * Returns the credit of a lesson that its package no longer pays for. If that package was used up,
  * the earliest later lesson that overflowed into a later package moves onto it, so the returned
- * credit does not expire unused.
+ * credit does not expire unused. Failing that, an earlier lesson that was marked later moves.
  */
-export function returnCredit(ledger, {creditPackageId, startsAt}) {
+export function returnCredit(ledger, {creditPackageId, startsAt, recordedAt}) {
   const packages = sortByDeductionOrder(ledger.packages);
   const packageIndex = packages.findIndex(({id}) => id === creditPackageId);
   const creditPackage = packages[packageIndex];
@@ -48,12 +48,13 @@ export function returnCredit(ledger, {creditPackageId, startsAt}) {
   }
 
   const laterPackageIds = packages.slice(packageIndex + 1).map(({id}) => id);
-  const overflowLesson = ledger.lessons.find(
+  const movableLessons = ledger.lessons.filter(
     lesson =>
-      lesson.startsAt >= startsAt &&
-      laterPackageIds.includes(lesson.creditPackageId) &&
-      canPayForLesson(creditPackage, lesson),
+      laterPackageIds.includes(lesson.creditPackageId) && canPayForLesson(creditPackage, lesson),
   );
+  const overflowLesson =
+    movableLessons.find(lesson => lesson.startsAt >= startsAt) ??
+    movableLessons.find(lesson => lesson.recordedAt > recordedAt);
   if (overflowLesson) {
     const previousCharge = {...overflowLesson};
     chargeLesson(creditPackage, overflowLesson);

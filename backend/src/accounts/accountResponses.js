@@ -10,6 +10,7 @@ export const userResponseSchema = z.object({
   name: z.string(),
   reminderLeadHours: z.int().nullable(),
   createdAt: z.string(),
+  deletedAt: z.string().nullable(),
 });
 
 export const membershipResponseSchema = z.object({

@@ -5,7 +5,7 @@ export function listRosterMarks(database, sessionIds) {
   return queryRows(
     database,
     sql`SELECT r.session_id, r.student_id, r.absence_reported_at IS NOT NULL AS is_absence_reported,
-          a.outcome, a.credit_package_id, a.recorded_by
+          a.outcome, a.credit_package_id, a.recorded_by, a.recorded_at
         FROM session_students r LEFT JOIN attendance a USING (session_id, student_id)
         WHERE r.session_id = ANY (${sessionIds})`,
   );

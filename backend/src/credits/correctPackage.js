@@ -1,7 +1,7 @@
 import {getLocalDate} from '@otterlane/domain/dates';
 
 import {updateRecord} from '../database/updateRecord.js';
-import {createFieldError} from '../http/ApiError.js';
+import {createFieldError, createNotFoundError} from '../http/ApiError.js';
 import {lockStudents} from '../students/studentsSql.js';
 import {findLastPaidLessonStart, findPackage, insertPackageCorrection} from './creditsSql.js';
 import {settleCredits} from './settleCredits.js';
@@ -21,10 +21,19 @@ async function assertCoversUsedLessons(transaction, {business}, creditPackage, i
   }
 }
 
+// Voiding its invoice can delete a package after the access check.
+async function getPackage(database, packageId) {
+  const creditPackage = await findPackage(database, packageId);
+  if (!creditPackage) {
+    throw createNotFoundError('packageId', packageId);
+  }
+  return creditPackage;
+}
+
 export async function correctPackage(transaction, context, packageId, input) {
-  const {studentId} = await findPackage(transaction, packageId);
+  const {studentId} = await getPackage(transaction, packageId);
   await lockStudents(transaction, [studentId]);
-  const previous = await findPackage(transaction, packageId);
+  const previous = await getPackage(transaction, packageId);
   await assertCoversUsedLessons(transaction, context, previous, input);
 
   const corrected = await updateRecord(transaction, 'credit_packages', packageId, input);

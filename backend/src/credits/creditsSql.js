@@ -76,7 +76,7 @@ export async function findLastPaidLessonStart(database, {id, studentId}) {
 export function listChargedLessons(database, studentIds, {owedOnly}) {
   return queryRows(
     database,
-    sql`SELECT a.id, a.student_id, a.credit_package_id, s.starts_at
+    sql`SELECT a.id, a.student_id, a.credit_package_id, a.recorded_at, s.starts_at
         FROM attendance a JOIN sessions s ON s.id = a.session_id
         WHERE a.student_id = ANY (${studentIds})
           AND ${owedOnly ? sql`a.is_owed` : sql`a.outcome <> 'EXCUSED'`}

@@ -7,7 +7,7 @@ import {listChargedLessons, listPackages, saveLedgerChanges} from './creditsSql.
 /**
  * The only writer of `lessons_used`. Call it, holding the students' locks, after any change to
  * their marks or packages. It returns the credit of each of `reversedMarks`
- * (`{studentId, creditPackageId, startsAt}`), then charges the marks that no package has paid for.
+ * (`{studentId, creditPackageId, startsAt, recordedAt}`), then charges the owed marks.
  */
 export async function settleCredits(transaction, {business}, studentIds, reversedMarks = []) {
   const refunds = reversedMarks.filter(mark => mark.creditPackageId !== null);

@@ -13,7 +13,7 @@ async function buildCopy(transaction, invoice, dueDate) {
   }
   const replacement = await findReplacementInvoice(transaction, invoice);
   if (replacement) {
-    const message = `the package of invoice ${invoice.number} is billed by ${replacement.id}`;
+    const message = `invoice ${invoice.number} is already replaced by ${replacement.id}`;
     throw createConflictError('INVOICE_ALREADY_REPLACED', message);
   }
   return buildReplacementDraft(invoice, dueDate);

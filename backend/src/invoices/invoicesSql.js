@@ -91,13 +91,16 @@ export function relinkKeptPackages(transaction, invoiceIds) {
   );
 }
 
-/** Finds the invoice or draft that bills the same package or renewal as a void invoice. */
-export function findReplacementInvoice(database, {keptPackageId, renewedFromPackageId}) {
+/** Finds the invoice or draft that replaces a void invoice, or bills its package or renewal. */
+export function findReplacementInvoice(database, voidInvoice) {
+  const {studentId, number, keptPackageId, renewedFromPackageId} = voidInvoice;
   return queryRow(
     database,
     sql`SELECT id FROM invoices
-        WHERE status <> 'VOID'
-          AND (kept_package_id = ${keptPackageId} OR renewed_from_package_id = ${renewedFromPackageId})`,
+        WHERE student_id = ${studentId} AND status <> 'VOID' AND (
+          replaces_number = ${number} OR kept_package_id = ${keptPackageId}
+          OR renewed_from_package_id = ${renewedFromPackageId}
+        )`,
   );
 }
 

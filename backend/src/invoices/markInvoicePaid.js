@@ -1,7 +1,6 @@
-import {hasPermission} from '@otterlane/domain/permissions';
-
 import {updateRecord} from '../database/updateRecord.js';
-import {createFieldError, createForbiddenError} from '../http/ApiError.js';
+import {createFieldError} from '../http/ApiError.js';
+import {assertCanAnswerClaim} from './assertCanAnswerClaim.js';
 import {getInvoice} from './getInvoice.js';
 import {describeConfirmedClaim} from './invoiceNotices.js';
 import {lockInvoice} from './lockInvoice.js';
@@ -10,10 +9,7 @@ import {notifyInvoiceParents} from './notifyInvoiceParents.js';
 /** On a PAYMENT_CLAIMED invoice this confirms the claim, which only the Owner can do. */
 export async function markInvoicePaid(transaction, context, invoiceId, payment) {
   const invoice = await lockInvoice(transaction, context, invoiceId, ['SENT', 'PAYMENT_CLAIMED']);
-  const isClaimed = invoice.status === 'PAYMENT_CLAIMED';
-  if (isClaimed && !hasPermission(context.membership, 'manageBusiness')) {
-    throw createForbiddenError('confirming a payment claim requires manageBusiness');
-  }
+  assertCanAnswerClaim(context, invoice);
   const receivedOn = payment.receivedOn ?? context.today;
   if (receivedOn > context.today) {
     const message = `expected a date on or before ${context.today}`;
@@ -27,7 +23,7 @@ export async function markInvoicePaid(transaction, context, invoiceId, payment) 
     receivedOn,
     claimRejectionReason: null,
   });
-  if (isClaimed) {
+  if (invoice.claimedAt) {
     await notifyInvoiceParents(transaction, context, [invoice], describeConfirmedClaim);
   }
   return getInvoice(transaction, context, invoiceId);

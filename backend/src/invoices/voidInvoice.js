@@ -1,5 +1,6 @@
 import {removePackage} from '../credits/removePackage.js';
 import {createConflictError} from '../http/ApiError.js';
+import {assertCanAnswerClaim} from './assertCanAnswerClaim.js';
 import {getInvoice} from './getInvoice.js';
 import {describeVoidedInvoice} from './invoiceNotices.js';
 import {findInvoicePackage, markInvoicesVoid} from './invoicesSql.js';
@@ -11,6 +12,7 @@ const NON_DRAFT_STATUSES = ['SENT', 'PAYMENT_CLAIMED', 'PAID', 'VOID'];
 /** A repeated call changes nothing. A zero total is PAID without a payment, so it can be voided. */
 export async function voidInvoice(transaction, context, invoiceId, {keepPackage}) {
   const invoice = await lockInvoice(transaction, context, invoiceId, NON_DRAFT_STATUSES);
+  assertCanAnswerClaim(context, invoice);
   if (invoice.paymentMethod) {
     const message = `invoice ${invoice.number} has a recorded payment, which must be undone first`;
     throw createConflictError('PAYMENT_RECORDED', message);

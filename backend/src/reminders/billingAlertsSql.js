@@ -8,8 +8,8 @@ import {queryRows, sql} from '../database/query.js';
 const EXPIRY_ALERT_DAYS = 7;
 
 /**
- * The key is the newest package, so the alert repeats only after another purchase. A family that
- * buys one lesson at a time gets none, because it would follow every purchase.
+ * The key is the newest package, so the alert repeats only after another purchase. Packages of one
+ * lesson do not count, because an alert would follow each of them.
  */
 export function selectLastCredits({business, today}) {
   return sql`
@@ -18,11 +18,11 @@ export function selectLastCredits({business, today}) {
     FROM students s,
       LATERAL (${selectCreditBalance('s.id', today)}) balance,
       LATERAL (
-        SELECT id, lessons_bought FROM credit_packages WHERE student_id = s.id
+        SELECT id FROM credit_packages WHERE student_id = s.id AND lessons_bought > 1
         ORDER BY sequence_number DESC LIMIT 1
       ) newest
     WHERE s.business_id = ${business.id} AND NOT s.archived
-      AND balance.remaining_credits = 1 AND newest.lessons_bought > 1`;
+      AND balance.remaining_credits = 1`;
 }
 
 /** The key is the expiry date, so an extended package gets an alert before its new date too. */

@@ -17,7 +17,7 @@ function createDueCondition(today) {
       WHERE student_id = s.id AND outcome <> 'EXCUSED' AND recorded_at > latest.created_at
     )
   )`;
-  const isExpiring = sql`latest.expires_on <= ${windowEnd}
+  const isExpiring = sql`coalesce(latest.expires_on, balance.earliest_expiry) <= ${windowEnd}
     AND (
       latest.invoice_id IS NULL
       OR ${today}::date - latest.purchased_on > latest.expires_on - ${today}::date
@@ -29,7 +29,7 @@ function createDueCondition(today) {
 }
 
 // A renewal candidate is a student with their latest package, last sale and standing discount.
-// `pending_invoice_id` is a draft that already renews the latest package.
+// `pending_invoice_id` is a draft that already sells them a package.
 function selectCandidates({business, today}) {
   return sql`
     SELECT s.id AS student_id, s.name AS student_name, s.sort_name, s.archived, balance.*,
@@ -57,8 +57,12 @@ function selectCandidates({business, today}) {
       WHERE p.student_id = s.id AND i.status <> 'VOID'
       ORDER BY p.sequence_number DESC LIMIT 1
     ) sale ON true
-    LEFT JOIN invoices pending
-      ON pending.renewed_from_package_id = latest.id AND pending.status <> 'VOID'
+    LEFT JOIN LATERAL (
+      SELECT id FROM invoices WHERE renewed_from_package_id = latest.id AND status <> 'VOID'
+      UNION ALL
+      SELECT id FROM invoices WHERE student_id = s.id AND status = 'DRAFT' AND package_terms IS NOT NULL
+      LIMIT 1
+    ) pending ON true
     WHERE s.business_id = ${business.id}`;
 }
 

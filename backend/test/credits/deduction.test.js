@@ -176,3 +176,20 @@ test('the history explains the balance, newest first', async () => {
     ],
   );
 });
+
+test('a returned credit pays for an earlier lesson that was marked late', async () => {
+  const school = await createSchool(server);
+  const student = await createStudent(school);
+  await createPackage(school, student, {lessonsBought: 1, expiresOn: '2027-03-10'});
+  await createPackage(school, student, {lessonsBought: 10});
+  const earlier = await createSession(school, [student]);
+  const later = await createSession(school, [student], {startsAt: '2027-03-08T16:00:00+08:00'});
+  server.clock.setInstant('2027-03-12T09:00:00+08:00');
+  const markedLater = await markSession(school.owner, later, 'NO_SHOW');
+  server.clock.setInstant('2027-03-12T10:00:00+08:00');
+  await markSession(school.owner, earlier, 'ATTENDED');
+
+  await markSession(school.owner, markedLater, 'EXCUSED');
+
+  assert.equal((await getStudent(school, student)).remainingCredits, 10);
+});

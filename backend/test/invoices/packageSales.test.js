@@ -177,3 +177,28 @@ test('a draft that bills a kept package can change its discount', async () => {
 
   assert.equal(updated.totalCents, 14400);
 });
+
+test('a void package sale has at most one replacement', async () => {
+  const school = await createSchool(server);
+  const invoice = await sellPackage(school, await createStudent(school));
+  await changeInvoice(school.owner, invoice, 'void');
+  await changeInvoice(school.owner, await changeInvoice(school.owner, invoice, 'copy'), 'send');
+
+  await assert.rejects(changeInvoice(school.owner, invoice, 'copy'), {status: 409});
+});
+
+test('correcting a package while its invoice is voided gives no 500', async () => {
+  const school = await createSchool(server);
+  const student = await createStudent(school);
+  for (let attempt = 0; attempt < 40; attempt += 1) {
+    const invoice = await sellPackage(school, student);
+    const path = `/packages/${invoice.creditPackage.id}`;
+
+    const [, ...responses] = await Promise.all([
+      changeInvoice(school.owner, invoice, 'void'),
+      ...[5, 6, 7].map(lessonsBought => school.owner.sendRequest('PATCH', path, {lessonsBought})),
+    ]);
+
+    assert.equal(responses.filter(({status}) => status === 500).length, 0);
+  }
+});

@@ -136,3 +136,24 @@ test('rejecting a claim tells the parent why', async () => {
   const [notice] = await listNotifications(parent, 'PAYMENT_REJECTED');
   assert.match(notice.payload.body, /Reason: Wrong amount$/);
 });
+
+test('only the Owner can void an invoice with a payment claim', async () => {
+  const school = await createSchool(server);
+  const coach = await createCoach(school, {permissions: {manageInvoices: true}});
+  const {student, parent} = await createFamily(school);
+  const invoice = await createSentInvoice(school, student);
+  await changeInvoice(parent, invoice, 'claim-payment');
+
+  await assert.rejects(changeInvoice(coach, invoice, 'void'), {status: 403});
+});
+
+test('only the Owner can undo a confirmed payment claim', async () => {
+  const school = await createSchool(server);
+  const coach = await createCoach(school, {permissions: {manageInvoices: true}});
+  const {student, parent} = await createFamily(school);
+  const invoice = await createSentInvoice(school, student);
+  await changeInvoice(parent, invoice, 'claim-payment');
+  await changeInvoice(school.owner, invoice, 'mark-paid', {paymentMethod: 'PAYNOW'});
+
+  await assert.rejects(changeInvoice(coach, invoice, 'undo-payment'), {status: 403});
+});

@@ -3,6 +3,7 @@ import {beforeEach, test} from 'node:test';
 
 import {
   createFamily,
+  createPackage,
   createSchool,
   createSession,
   createStudent,
@@ -219,4 +220,29 @@ test("refuses another business's student", async () => {
   await assert.rejects(sendRenewals([{studentId: otherStudent.id, renewedFromPackageId: null}]), {
     status: 404,
   });
+});
+
+test('batch renewal leaves out a student whose void sale has a replacement draft', async () => {
+  const school = await createSchool(server);
+  const student = await createStudent(school);
+  await sellPackage(school, student, {lessonCount: 1});
+  await markSession(school.owner, await createSession(school, [student]), 'ATTENDED');
+  server.clock.setInstant('2027-03-25T09:00:00+08:00');
+  const invoice = await sellPackage(school, student);
+  await changeInvoice(school.owner, invoice, 'void');
+
+  await changeInvoice(school.owner, invoice, 'copy');
+
+  assert.equal((await school.owner.get(`${school.path}/renewals`)).items.length, 0);
+});
+
+test('a free extra lesson does not hide an expiring package from batch renewal', async () => {
+  const school = await createSchool(server);
+  const student = await createStudent(school);
+  await sellPackage(school, student);
+  await createPackage(school, student, {lessonsBought: 1});
+
+  server.clock.setInstant('2027-04-03T09:00:00+08:00');
+
+  assert.equal((await school.owner.get(`${school.path}/renewals`)).items.length, 1);
 });

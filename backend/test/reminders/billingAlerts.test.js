@@ -5,8 +5,10 @@ import {
   createFamily,
   createPackage,
   createSchool,
+  createSeries,
   createSession,
   listNotifications,
+  listSessions,
   markSession,
 } from '../support/fixtures.js';
 import {changeInvoice, createDraft, createSentInvoice} from '../support/invoiceFixtures.js';
@@ -143,4 +145,19 @@ test('no alert is sent at 21:00 in the business timezone', async () => {
   await runAlertJob('2027-04-05', '09:00');
 
   assert.equal(await countAlerts('INVOICE_OVERDUE'), 0);
+});
+
+test('a free extra lesson does not suppress the last-lesson notice', async () => {
+  const school = await createSchool(server);
+  const {student, parent} = await createFamily(school);
+  await createPackage(school, student, {lessonsBought: 2});
+  await createPackage(school, student, {lessonsBought: 1});
+  await createSeries(school, [student], {occurrences: 2});
+  for (const session of await listSessions(school)) {
+    await markSession(school.owner, session, 'ATTENDED');
+  }
+
+  await server.runJob('sendBillingAlerts');
+
+  assert.equal((await listNotifications(parent, 'LOW_CREDITS')).length, 1);
 });
