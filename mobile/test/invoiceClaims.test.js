@@ -35,3 +35,11 @@ test('a coach is told that only the Owner can confirm a claim', async () => {
 
   expect(screen.queryByRole('button', {name: 'Confirm payment'})).toBeNull();
 });
+
+test('a coach cannot void a claimed invoice', async () => {
+  await openClaimedInvoice(await createCoach(school, {permissions: {manageInvoices: true}}));
+
+  await screen.findByText('Copy to new draft');
+
+  expect(screen.queryByText('Void invoice')).toBeNull();
+});

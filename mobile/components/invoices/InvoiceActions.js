@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {copyInvoice, deleteDraft, resendInvoice, undoPayment} from '../../src/api/invoices';
 import {useSave} from '../../src/hooks/useSave';
+import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {openSheet} from '../../src/stores/sheetStore';
 import {DetailGroup, DetailItem} from '../DetailGroup';
 import {confirmAction} from '../sheets/confirmAction';
@@ -43,8 +44,11 @@ function RequestItem({invoice, textKey, request, onSuccess, needsConfirmation, i
 export function InvoiceActions({invoice}) {
   const {t} = useTranslation('invoices');
   const navigation = useNavigation();
+  const {hasPermission} = useWorkspace();
   const isIssued = invoice.status !== 'DRAFT' && invoice.status !== 'VOID';
   const hasPayment = invoice.paymentMethod !== null;
+  // Voiding or undoing would overrule a parent's claim, which only the Owner can answer.
+  const canReverse = invoice.claimedAt === null || hasPermission('manageBusiness');
   return (
     <DetailGroup>
       {isIssued && invoice.hasParent && (
@@ -63,7 +67,7 @@ export function InvoiceActions({invoice}) {
         request={copyInvoice}
         onSuccess={draft => navigation.push('Invoice', {invoiceId: draft.id})}
       />
-      {hasPayment && (
+      {hasPayment && canReverse && (
         <RequestItem
           invoice={invoice}
           textKey="undoPayment"
@@ -73,7 +77,7 @@ export function InvoiceActions({invoice}) {
           needsConfirmation
         />
       )}
-      {isIssued && !hasPayment && (
+      {isIssued && !hasPayment && canReverse && (
         <DetailItem
           icon="cancel"
           tone="error"

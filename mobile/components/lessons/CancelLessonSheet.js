@@ -25,12 +25,13 @@ export function CancelLessonSheet({session, onClose}) {
     version: session.version,
     reason: '',
     scope: 'THIS_ONLY',
-    discardMarks: isMarked,
   });
   const scope = useWatch({control: form.control, name: 'scope'});
+  const endsSeries = scope === 'THIS_AND_FOLLOWING';
+  const discardMarks = isMarked || endsSeries;
   const save = useSave({
     form,
-    request: (input, options) => cancelSession(session.id, input, options),
+    request: (input, options) => cancelSession(session.id, {...input, discardMarks}, options),
     onSuccess: (cancelledSession, input) => {
       const text = composeCancelledLessonMessage(business, cancelledSession, input.scope);
       offerSharing(t('cancel.done'), text);
@@ -49,9 +50,7 @@ export function CancelLessonSheet({session, onClose}) {
           <Callout tone="warning" icon="alert-outline" message={t('cancel.markedWarning')} />
         )}
         <CancelReasonField />
-        {session.seriesId && (
-          <ScopeField hint={scope === 'THIS_AND_FOLLOWING' && t('cancel.endsSeries')} />
-        )}
+        {session.seriesId && <ScopeField hint={endsSeries && t('cancel.endsSeries')} />}
       </SheetBody>
     </FormProvider>
   );
