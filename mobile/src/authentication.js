@@ -20,7 +20,7 @@ export async function completeSignIn(services, token) {
 export async function clearSignedInUser(services) {
   stopOfflineSync();
   useAuthStore.setState({token: null});
-  useSheetStore.getState().sheet?.finish();
+  useSheetStore.getState().sheet?.resolveSheet();
   useToastStore.setState({toast: null});
   selectWorkspace(null);
   queryClient.clear();

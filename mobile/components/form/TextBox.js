@@ -22,6 +22,8 @@ export function TextBox({icon, trailing, hasError, onBlur, ...props}) {
       <TextInput
         placeholderTextColor={colors.secondaryText}
         maxFontSizeMultiplier={2}
+        // iOS scrolls a form to a multiline input only if the input does not scroll itself.
+        scrollEnabled={!props.multiline}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[styles.input, icon && styles.afterIcon, props.multiline && styles.multiline]}

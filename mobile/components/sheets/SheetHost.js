@@ -1,17 +1,27 @@
 import {useEffect, useRef} from 'react';
-import {View} from 'react-native';
+import {BackHandler, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
 import {useSheetStore} from '../../src/stores/sheetStore';
 import {createStylesHook} from '../../src/theme';
 
-function VisibleSheet({sheet: {Content, props, finish}}) {
+function VisibleSheet({sheet: {Content, props, resolveSheet}}) {
   const styles = useStyles();
   const sheetRef = useRef(null);
   // ActionSheet drops a falsy result, so the result does not pass through it.
   const resultRef = useRef(undefined);
 
   useEffect(() => sheetRef.current.show(), []);
+
+  // ActionSheet adds a back listener on every layout and removes only the last, and none when it is
+  // unmounted while open. With closeOnPressBack, those left over would consume later presses.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheetRef.current.hide();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
 
   function closeSheet(result) {
     resultRef.current = result;
@@ -24,11 +34,13 @@ function VisibleSheet({sheet: {Content, props, finish}}) {
       ref={sheetRef}
       isModal={false}
       gestureEnabled
+      closeOnPressBack={false}
+      backdropProps={{'aria-hidden': true}}
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.5}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
-      onClose={() => finish(resultRef.current)}
+      onClose={() => resolveSheet(resultRef.current)}
     >
       <Content {...props} onClose={closeSheet} />
     </ActionSheet>
@@ -41,7 +53,8 @@ export function SheetHost({children}) {
   const sheet = useSheetStore(state => state.sheet);
   return (
     <>
-      <View aria-hidden={sheet !== null} style={styles.screens}>
+      {/* In a collapsable view, each change of aria-hidden reparents the native children. */}
+      <View collapsable={false} aria-hidden={sheet !== null} style={styles.screens}>
         {children}
       </View>
       {sheet && <VisibleSheet key={sheet.id} sheet={sheet} />}

@@ -11,13 +11,13 @@ let nextSheetId = 0;
  */
 export function openSheet(Content, props) {
   Keyboard.dismiss();
-  useSheetStore.getState().sheet?.finish();
+  useSheetStore.getState().sheet?.resolveSheet();
   return new Promise(resolve => {
     const id = nextSheetId++;
-    function finish(result) {
+    function resolveSheet(result) {
       useSheetStore.setState(state => (state.sheet?.id === id ? {sheet: null} : state));
       resolve(result);
     }
-    useSheetStore.setState({sheet: {id, Content, props, finish}});
+    useSheetStore.setState({sheet: {id, Content, props, resolveSheet}});
   });
 }
