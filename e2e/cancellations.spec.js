@@ -78,7 +78,7 @@ test('undo after a restart restores the lessons and the expiry', async ({app, sc
   await createBulkCancellation(school, {extensionDays: 7});
   await app.launch(school.owner);
 
-  await app.tapButton('Review cancellation');
+  await app.tapButton(/Review or undo/);
   await app.tapButton(/^Undo cancellation/);
   await app.tapButton('Restore lessons');
 

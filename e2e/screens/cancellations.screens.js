@@ -26,9 +26,9 @@ test('bulk cancellation', async ({app, demo, capture}) => {
   await app.tapButton(/Ava Lim/);
   await capture('cancellation-lesson', {height: 1000});
   await app.launch(demo.owner);
-  await app.expectText('Review cancellation');
+  await app.expectText('Review or undo');
   await capture('cancellation-home');
-  await app.tapButton('Review cancellation');
+  await app.tapButton(/Review or undo/);
   await app.tapButton(/^Undo cancellation/);
   await capture('cancellation-undo');
   await app.tapButton('Restore lessons');

@@ -1,6 +1,6 @@
 import {Text} from 'react-native';
 
-import {TEXT_VARIANTS, useAppTheme} from '../src/theme';
+import {FONT_VARIANT, TEXT_VARIANTS, useAppTheme} from '../src/theme';
 
 /** `variant` is a key of TEXT_VARIANTS. `tone`, here and in other components, names a theme color. */
 export function AppText({variant = 'body', tone = 'text', isCentered, isStruck, style, ...props}) {
@@ -10,7 +10,7 @@ export function AppText({variant = 'body', tone = 'text', isCentered, isStruck, 
       maxFontSizeMultiplier={2}
       style={[
         TEXT_VARIANTS[variant],
-        {color: colors[tone], flexShrink: 1},
+        {color: colors[tone], flexShrink: 1, fontVariant: FONT_VARIANT},
         isCentered && {textAlign: 'center'},
         isStruck && {textDecorationLine: 'line-through'},
         style,

@@ -1,9 +1,11 @@
+import {useContext} from 'react';
 import {ScrollView, View} from 'react-native';
 
-import {createStylesHook, FORM_GUTTER, MIN_TOUCH_SIZE} from '../src/theme';
+import {createStylesHook, MIN_TOUCH_SIZE} from '../src/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Row} from './layout/Flex';
+import {GutterContext} from './layout/GutterContext';
 import {Touchable} from './Touchable';
 
 export function ChoiceChip({
@@ -39,6 +41,7 @@ export function ChoiceChip({
 /** One choice among `options` (`{value, label, icon?}`). Chips wrap, or scroll if `isScrolling`. */
 export function ChoiceChips({options, value, onChange, isScrolling}) {
   const styles = useStyles();
+  const gutter = useContext(GutterContext);
   const chips = options.map(option => (
     <ChoiceChip
       key={option.label}
@@ -56,8 +59,8 @@ export function ChoiceChips({options, value, onChange, isScrolling}) {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
+      style={[styles.scrollView, {marginHorizontal: -gutter}]}
+      contentContainerStyle={[styles.scrollContent, {paddingHorizontal: gutter}]}
     >
       {chips}
     </ScrollView>
@@ -66,8 +69,8 @@ export function ChoiceChips({options, value, onChange, isScrolling}) {
 
 const useStyles = createStylesHook(colors => ({
   wrappingRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
-  scrollView: {flexGrow: 0, marginHorizontal: -FORM_GUTTER},
-  scrollContent: {gap: 8, paddingHorizontal: FORM_GUTTER},
+  scrollView: {flexGrow: 0},
+  scrollContent: {gap: 8},
   touchArea: {minHeight: MIN_TOUCH_SIZE, maxWidth: 260, flexShrink: 1, justifyContent: 'center'},
   chip: {
     minHeight: 36,

@@ -86,7 +86,7 @@ test('a coach without editStudents is not offered an extension', async () => {
 test('undo is disabled offline', async () => {
   await createBulkCancellation(school);
   const {network} = await renderApp(school.owner);
-  await pressButton('Review cancellation');
+  await pressButton(/Review or undo/);
   await screen.findByText('Undo cancellation');
 
   await act(async () => network.emitValue(false));
@@ -133,7 +133,7 @@ test('moving a lesson into a closure shows a warning', async () => {
 test('an undone cancellation offers a message that lessons are back on', async () => {
   await createBulkCancellation(school);
   await renderApp(school.owner);
-  await pressButton('Review cancellation');
+  await pressButton(/Review or undo/);
   await pressButton(/Undo cancellation/);
 
   await pressButton('Restore lessons');

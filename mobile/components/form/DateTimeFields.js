@@ -49,9 +49,12 @@ function PickerField({
       onPress={() => changeValue(null)}
     />
   );
+  const chips = presets && (
+    <ChoiceChips options={presets} value={field.value} onChange={changeValue} isScrolling />
+  );
   return (
     <View>
-      <FieldFrame label={label} hint={hint} error={fieldState.error}>
+      <FieldFrame label={label} hint={hint} error={fieldState.error} chips={chips}>
         <SelectBox
           label={label}
           icon={icon}
@@ -61,9 +64,6 @@ function PickerField({
           hasError={fieldState.invalid}
           onPress={openPicker}
         />
-        {presets && (
-          <ChoiceChips options={presets} value={field.value} onChange={changeValue} isScrolling />
-        )}
       </FieldFrame>
       <DateTimePicker
         isVisible={isPickerVisible}

@@ -1,8 +1,8 @@
 import {AppText} from '../AppText';
 import {Column} from '../layout/Flex';
 
-/** Puts a label above a control, and its `error` (from react-hook-form) or `hint` below. */
-export function FieldFrame({label, hint, error, children}) {
+/** Puts a label above a control. Below go its `error` (from react-hook-form) or `hint`, then `chips`. */
+export function FieldFrame({label, hint, error, chips, children}) {
   const message = error?.message ?? hint;
   return (
     <Column gap={6}>
@@ -17,6 +17,7 @@ export function FieldFrame({label, hint, error, children}) {
           {message}
         </AppText>
       )}
+      {chips}
     </Column>
   );
 }

@@ -15,8 +15,11 @@ function parseWholeNumber(text) {
 /** A whole number, or null when empty. `presets` are `{value, label}` choices under the input. */
 export function NumberField({name, label, hint, presets, ...props}) {
   const {field, fieldState} = useController({name});
+  const chips = presets && (
+    <ChoiceChips options={presets} value={field.value} onChange={field.onChange} isScrolling />
+  );
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error}>
+    <FieldFrame label={label} hint={hint} error={fieldState.error} chips={chips}>
       <TextBox
         ref={field.ref}
         aria-label={label}
@@ -27,9 +30,6 @@ export function NumberField({name, label, hint, presets, ...props}) {
         hasError={fieldState.invalid}
         {...props}
       />
-      {presets && (
-        <ChoiceChips options={presets} value={field.value} onChange={field.onChange} isScrolling />
-      )}
     </FieldFrame>
   );
 }

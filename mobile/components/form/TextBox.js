@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {TextInput} from 'react-native';
 
-import {createStylesHook, FONTS, useAppTheme} from '../../src/theme';
+import {createStylesHook, FONT_VARIANT, FONTS, useAppTheme} from '../../src/theme';
 import {Icon} from '../Icon';
 import {FieldBox} from './FieldBox';
 
@@ -45,6 +45,7 @@ const useStyles = createStylesHook(colors => ({
     color: colors.text,
     fontFamily: FONTS.medium,
     fontSize: 16,
+    fontVariant: FONT_VARIANT,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -8,8 +8,11 @@ import {TextBox} from './TextBox';
 export function TextField({name, label, hint, suggestions = [], ...props}) {
   const {field, fieldState} = useController({name});
   const options = suggestions.map(text => ({value: text, label: text}));
+  const chips = options.length > 0 && (
+    <ChoiceChips options={options} value={field.value} onChange={field.onChange} isScrolling />
+  );
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error}>
+    <FieldFrame label={label} hint={hint} error={fieldState.error} chips={chips}>
       <TextBox
         ref={field.ref}
         aria-label={label}
@@ -19,9 +22,6 @@ export function TextField({name, label, hint, suggestions = [], ...props}) {
         hasError={fieldState.invalid}
         {...props}
       />
-      {options.length > 0 && (
-        <ChoiceChips options={options} value={field.value} onChange={field.onChange} isScrolling />
-      )}
     </FieldFrame>
   );
 }

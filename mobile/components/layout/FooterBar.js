@@ -1,8 +1,12 @@
-import {createStylesHook, LIST_GUTTER} from '../../src/theme';
-import {Column} from './Flex';
+import {useContext} from 'react';
 
-/** The fixed bar under a screen's scrolling content. `gutter` matches that content's padding. */
-export function FooterBar({gutter = LIST_GUTTER, children}) {
+import {createStylesHook} from '../../src/theme';
+import {Column} from './Flex';
+import {GutterContext} from './GutterContext';
+
+/** The fixed bar under a screen's scrolling content. */
+export function FooterBar({children}) {
+  const gutter = useContext(GutterContext);
   return (
     <Column gap={8} style={[useStyles().bar, {paddingHorizontal: gutter}]}>
       {children}

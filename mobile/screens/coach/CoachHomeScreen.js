@@ -1,20 +1,19 @@
 import {useTranslation} from 'react-i18next';
 
 import {InvitationCards} from '../../components/account/InvitationCards';
-import {ButtonRow} from '../../components/ButtonRow';
-import {CancelTodayButton} from '../../components/cancellations/CancelTodayButton';
 import {ChoiceChips} from '../../components/ChoiceChips';
 import {EmptyState} from '../../components/EmptyState';
 import {GroupHeading} from '../../components/GroupHeading';
 import {DaySummary} from '../../components/home/DaySummary';
 import {NeedsMarkingGroup} from '../../components/home/NeedsMarkingGroup';
 import {SetupChecklist} from '../../components/home/SetupChecklist';
+import {TodayButtons} from '../../components/home/TodayButtons';
+import {TodayCancellationCallout} from '../../components/home/TodayCancellationCallout';
 import {Column} from '../../components/layout/Flex';
 import {PagedList} from '../../components/layout/PagedList';
 import {AttendanceCard} from '../../components/lessons/AttendanceCard';
 import {TransferOfferCard} from '../../components/ownership/TransferOfferCard';
 import {CoverageCallout} from '../../components/team/CoverageCallout';
-import {CoverCoachButton} from '../../components/team/CoverCoachButton';
 import {getSessionsQuery} from '../../src/api/sessions';
 import {usePagedQuery} from '../../src/hooks/useApiQuery';
 import {useCoachFilter} from '../../src/hooks/useCoachFilter';
@@ -44,10 +43,10 @@ export function CoachHomeScreen({navigation}) {
       {canSchedule && business.hasTeam && <CoverageCallout />}
       {hasPermission('manageBusiness') && <SetupChecklist />}
       {canSchedule && sessionsQuery.data?.length > 0 && (
-        <ButtonRow>
-          {business.hasTeam && <CoverCoachButton />}
-          <CancelTodayButton />
-        </ButtonRow>
+        <>
+          <TodayCancellationCallout />
+          <TodayButtons />
+        </>
       )}
       {hasPermission('markAttendance') && (
         <NeedsMarkingGroup coachMembershipId={coachMembershipId} />

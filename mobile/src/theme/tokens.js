@@ -8,6 +8,9 @@ export const FONTS = {
   extraBold: 'PlusJakartaSans-ExtraBold',
 };
 
+// The font's space and proportional 1 are so narrow that "Mon 1 Mar" reads as one word.
+export const FONT_VARIANT = ['tabular-nums'];
+
 // Each weight is its own family. Setting fontWeight would make Android use the system font.
 export const TEXT_VARIANTS = {
   display: {fontFamily: FONTS.extraBold, fontSize: 30, lineHeight: 38, letterSpacing: -0.5},
