@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import {createStylesHook, getTint, LIST_GUTTER, useAppTheme} from '../src/theme';
 import {AppText} from './AppText';
-import {Avatar} from './Avatar';
+import {Monogram} from './Monogram';
 import {Waves} from './Waves';
 
 /** The top of a person's screen. It is the first child of a ScrollScreen. */
@@ -15,7 +15,7 @@ export function Hero({name, detail, colorIndex, children}) {
         <Waves color={colors.primary} height={60} />
       </View>
       <View style={styles.ring}>
-        <Avatar name={name} colorIndex={colorIndex} size={96} />
+        <Monogram name={name} colorIndex={colorIndex} size={96} />
       </View>
       <AppText role="heading" variant="hero" isCentered>
         {name}

@@ -4,7 +4,7 @@ import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {joinStudentNames} from '../../src/i18n/describeSession';
 import {AppText} from '../AppText';
 import {DetailItem} from '../DetailGroup';
-import {LessonPlace} from '../lessons/LessonPlace';
+import {LessonLocation} from '../lessons/LessonLocation';
 
 /** A DetailItem with a session's time, students, location and coach. */
 export function LessonSummaryItem({session, ...props}) {
@@ -14,7 +14,7 @@ export function LessonSummaryItem({session, ...props}) {
       <AppText variant="detail" numberOfLines={2}>
         {joinStudentNames(session.students)}
       </AppText>
-      <LessonPlace session={session} />
+      <LessonLocation session={session} />
     </DetailItem>
   );
 }

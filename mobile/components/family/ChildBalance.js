@@ -7,7 +7,7 @@ import {StyleSheet} from 'react-native';
 import {useToday} from '../../src/hooks/useToday';
 import {AppText} from '../AppText';
 import {Column, Row} from '../layout/Flex';
-import {useBalanceSummary} from '../students/BalanceChip';
+import {useBalanceSummary} from '../students/useBalanceSummary';
 import {CreditMeter} from './CreditMeter';
 
 function ExpiryText({child}) {

@@ -5,11 +5,11 @@ import {View} from 'react-native';
 import {canChangeAbsence, isUpcoming} from '../../src/family/bookings';
 import {createStylesHook, getTint, useAppTheme} from '../../src/theme';
 import {AppText} from '../AppText';
-import {Avatar} from '../Avatar';
 import {Button} from '../Button';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
 import {Column, Row} from '../layout/Flex';
+import {Monogram} from '../Monogram';
 import {Touchable} from '../Touchable';
 import {Waves} from '../Waves';
 import {ChildBalance} from './ChildBalance';
@@ -22,8 +22,8 @@ function ChildHeader({child, onPress}) {
   return (
     <Touchable onPress={onPress} style={styles.header}>
       <Waves color={colors.primary} height={40} />
-      <View style={styles.avatarRing}>
-        <Avatar name={child.name} />
+      <View style={styles.monogramRing}>
+        <Monogram name={child.name} />
       </View>
       <Column isFilling>
         <AppText variant="title" numberOfLines={2}>
@@ -101,7 +101,7 @@ const useStyles = createStylesHook(colors => ({
     paddingVertical: 12,
     backgroundColor: getTint(colors.primary),
   },
-  avatarRing: {padding: 3, borderRadius: 26, backgroundColor: colors.card},
+  monogramRing: {padding: 3, borderRadius: 26, backgroundColor: colors.card},
   body: {padding: 14},
   balance: {padding: 12, borderRadius: 12, backgroundColor: colors.background},
   footer: {borderTopWidth: 1, borderTopColor: colors.border},

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import {createStylesHook, useAppTheme} from '../../src/theme';
 import {Row} from '../layout/Flex';
-import {ProgressBar} from '../ProgressBar';
+import {MeterBar} from '../MeterBar';
 
 // More segments than this are too narrow to count on a 320-point screen.
 const MAX_SEGMENT_COUNT = 20;
@@ -14,7 +14,7 @@ export function CreditMeter({remainingCredits, boughtCredits, tone}) {
   return (
     <View aria-hidden>
       {boughtCredits > MAX_SEGMENT_COUNT ? (
-        <ProgressBar value={remainingCredits} maximum={boughtCredits} tone={tone} />
+        <MeterBar value={remainingCredits} maximum={boughtCredits} tone={tone} />
       ) : (
         <Row gap={4}>
           {Array.from({length: boughtCredits}, (value, index) => (

@@ -29,7 +29,7 @@ function PickerField({
   const {field, fieldState} = useController({name});
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
-  function openPicker() {
+  function showPicker() {
     Keyboard.dismiss();
     setIsPickerVisible(true);
   }
@@ -62,7 +62,7 @@ function PickerField({
           placeholder={placeholder ?? t('choose')}
           trailing={isClearable && field.value ? clearButton : null}
           hasError={fieldState.invalid}
-          onPress={openPicker}
+          onPress={showPicker}
         />
       </FieldFrame>
       <DateTimePicker

@@ -12,12 +12,12 @@ import {FormScreen} from './FormScreen';
 export function RemovableFormScreen({form, request, removal, submitLabel, children}) {
   const navigation = useNavigation();
   const save = useSave({form, request, onSuccess: navigation.goBack});
-  const remove = useSave({request: removal?.request, onSuccess: navigation.goBack});
-  const hasSaved = () => save.hasSaved() || remove.hasSaved();
+  const removalSave = useSave({request: removal?.request, onSuccess: navigation.goBack});
+  const hasSaved = () => save.hasSaved() || removalSave.hasSaved();
 
   async function confirmRemoval() {
     if (await confirmAction({...removal.question, tone: 'error'})) {
-      remove.submit(removal.id);
+      removalSave.submit(removal.id);
     }
   }
 
@@ -32,7 +32,7 @@ export function RemovableFormScreen({form, request, removal, submitLabel, childr
           tone="error"
           isCompact
           requiresNetwork
-          isLoading={remove.isPending}
+          isLoading={removalSave.isPending}
           onPress={confirmRemoval}
         />
       )}

@@ -7,6 +7,7 @@ import {getUnmarkedSessionsQuery} from '../../src/api/sessions';
 import {usePagedQuery} from '../../src/hooks/useApiQuery';
 import {useSessionsWithQueuedMarks} from '../../src/hooks/useQueuedMarks';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {joinStudentNames} from '../../src/i18n/describeSession';
 import {DetailItem} from '../DetailGroup';
 import {PreviewGroup} from '../PreviewGroup';
 
@@ -33,7 +34,7 @@ export function NeedsMarkingGroup({coachMembershipId}) {
           icon="clipboard-alert-outline"
           tone="warning"
           title={formatInstant(session.startsAt, business.timezone)}
-          detail={session.students.map(student => student.name).join(', ')}
+          detail={joinStudentNames(session.students)}
           isDense
           onPress={() => navigation.navigate('Lesson', {sessionId: session.id})}
         />

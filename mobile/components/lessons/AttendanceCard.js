@@ -6,6 +6,7 @@ import {useAttendance} from '../../src/hooks/useAttendance';
 import {useOpenLesson} from '../../src/hooks/useOpenLesson';
 import {useQueuedMarks} from '../../src/hooks/useQueuedMarks';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {joinStudentNames} from '../../src/i18n/describeSession';
 import {openSheet} from '../../src/stores/sheetStore';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
@@ -15,7 +16,7 @@ import {Touchable} from '../Touchable';
 import {CancelLessonSheet} from './CancelLessonSheet';
 import {GroupMarkButtons} from './GroupMarkButtons';
 import {LessonFlags} from './LessonFlags';
-import {LessonPlace} from './LessonPlace';
+import {LessonLocation} from './LessonLocation';
 import {LessonStatusChip} from './LessonStatusChip';
 import {RosterItem} from './RosterItem';
 
@@ -37,11 +38,11 @@ export const AttendanceCard = memo(function AttendanceCard({session: savedSessio
           </Row>
           <Icon name="chevron-right" />
         </Row>
-        <LessonPlace session={session} />
+        <LessonLocation session={session} />
         <LessonFlags session={session} />
         {isCancelled && (
           <AppText variant="detail" tone="secondaryText">
-            {`${session.students.map(student => student.name).join(', ')} · ${session.cancelReason}`}
+            {`${joinStudentNames(session.students)} · ${session.cancelReason}`}
           </AppText>
         )}
       </Touchable>

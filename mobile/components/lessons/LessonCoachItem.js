@@ -5,8 +5,8 @@ import {useIsOnline} from '../../src/hooks/useIsOnline';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {openSheet} from '../../src/stores/sheetStore';
 import {AppText} from '../AppText';
-import {Avatar} from '../Avatar';
 import {DetailItem} from '../DetailGroup';
+import {Monogram} from '../Monogram';
 import {AssignCoachSheet} from '../team/AssignCoachSheet';
 
 /** A session's coach and their last change, with the ways to change them again. */
@@ -23,7 +23,7 @@ export function LessonCoachItem({session}) {
   return (
     <>
       <DetailItem
-        leading={<Avatar name={coachName} colorIndex={session.coachColorIndex} size={32} />}
+        leading={<Monogram name={coachName} colorIndex={session.coachColorIndex} size={32} />}
         label={
           regularCoachName
             ? t('assign.substituteFor', {name: regularCoachName})

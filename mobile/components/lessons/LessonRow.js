@@ -11,7 +11,7 @@ import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {Column, Row} from '../layout/Flex';
 import {LessonFlags} from './LessonFlags';
-import {LessonPlace} from './LessonPlace';
+import {LessonLocation} from './LessonLocation';
 import {LessonStatusChip} from './LessonStatusChip';
 import {OriginalTime} from './OriginalTime';
 
@@ -39,7 +39,7 @@ export const LessonRow = memo(function LessonRow({session}) {
         >
           {joinStudentNames(session.students)}
         </AppText>
-        <LessonPlace session={session} />
+        <LessonLocation session={session} />
         {session.status !== 'SCHEDULED' && (
           <Row gap={6} isWrapping>
             <LessonStatusChip session={session} />

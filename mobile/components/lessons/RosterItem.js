@@ -4,14 +4,14 @@ import {StyleSheet} from 'react-native';
 
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {AppText} from '../AppText';
-import {Avatar} from '../Avatar';
 import {DetailItem} from '../DetailGroup';
 import {Icon} from '../Icon';
 import {Row} from '../layout/Flex';
+import {Monogram} from '../Monogram';
 import {SyncStatusLabel} from '../offline/SyncStatusLabel';
 import {chooseOption} from '../sheets/chooseOption';
 import {StatusChip} from '../StatusChip';
-import {useBalanceSummary} from '../students/BalanceChip';
+import {useBalanceSummary} from '../students/useBalanceSummary';
 import {OUTCOME_APPEARANCES} from './appearances';
 
 function BalanceText({student}) {
@@ -65,7 +65,7 @@ export function RosterItem({session, student, markStudents, extraOptions = []}) 
   );
   return (
     <DetailItem
-      leading={<Avatar name={student.name} size={34} />}
+      leading={<Monogram name={student.name} size={34} />}
       title={student.name}
       trailing={trailing}
       isDense

@@ -4,7 +4,7 @@ import {useOpenLesson} from '../../src/hooks/useOpenLesson';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {DetailItem} from '../DetailGroup';
 import {Row} from '../layout/Flex';
-import {LessonPlace} from './LessonPlace';
+import {LessonLocation} from './LessonLocation';
 import {LessonStatusChip} from './LessonStatusChip';
 
 export function UpcomingLessonItem({session}) {
@@ -15,7 +15,7 @@ export function UpcomingLessonItem({session}) {
       title={formatInstant(session.startsAt, timezone)}
       onPress={useOpenLesson(session)}
     >
-      <LessonPlace session={session} />
+      <LessonLocation session={session} />
       {session.status !== 'SCHEDULED' && (
         <Row>
           <LessonStatusChip session={session} />

@@ -1,7 +1,7 @@
 import {REMINDER_LEAD_HOURS} from '@otterlane/domain/schemas/accounts';
 import {useTranslation} from 'react-i18next';
 
-import {updateUser} from '../../src/api/account';
+import {updateOwnAccount} from '../../src/api/account';
 import {useNotificationPermission} from '../../src/hooks/useNotificationPermission';
 import {useSave} from '../../src/hooks/useSave';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
@@ -12,7 +12,7 @@ import {chooseOption} from '../sheets/chooseOption';
 function ReminderLeadTimeItem() {
   const {t} = useTranslation('notifications');
   const {reminderLeadHours} = useWorkspace().account.user;
-  const save = useSave({request: updateUser, successMessage: t('reminders.saved')});
+  const save = useSave({request: updateOwnAccount, successMessage: t('reminders.saved')});
   const describeLeadTime = hourCount =>
     hourCount === null ? t('reminders.off') : t('reminders.leadTime', {hourCount});
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Avatar} from '../Avatar';
 import {DetailItem} from '../DetailGroup';
 import {OUTCOME_APPEARANCES} from '../lessons/appearances';
+import {Monogram} from '../Monogram';
 import {StatusChip} from '../StatusChip';
 
 export function QueuedMarkItem({mark: {name, outcome}, detail}) {
@@ -12,7 +12,7 @@ export function QueuedMarkItem({mark: {name, outcome}, detail}) {
     : {label: t('markRemoved'), icon: 'undo', tone: 'secondaryText'};
   return (
     <DetailItem
-      leading={<Avatar name={name} size={34} />}
+      leading={<Monogram name={name} size={34} />}
       title={name}
       detail={detail}
       trailing={<StatusChip {...chipProps} />}

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {AppText} from '../AppText';
-import {Avatar} from '../Avatar';
 import {Row} from '../layout/Flex';
 import {ListRow} from '../ListRow';
+import {Monogram} from '../Monogram';
 import {InvoiceStatusChip} from './InvoiceStatusChip';
 import {useAudience} from './useAudience';
 
@@ -24,7 +24,7 @@ export function InvoiceRow({invoice, onPress}) {
   const source = useAudience() === 'parent' ? issuer.name : number;
   const dateText = useDateText(invoice);
   return (
-    <ListRow leading={<Avatar name={studentName} />} title={studentName} onPress={onPress}>
+    <ListRow leading={<Monogram name={studentName} />} title={studentName} onPress={onPress}>
       <Row>
         <AppText variant="bodyStrong" isStruck={status === 'VOID'} style={styles.total}>
           {formatMoney(totalCents)}

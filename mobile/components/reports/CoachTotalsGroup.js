@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {formatHours} from '../../src/i18n/describeSession';
 import {AppText} from '../AppText';
-import {Avatar} from '../Avatar';
 import {DetailGroup, DetailItem} from '../DetailGroup';
+import {Monogram} from '../Monogram';
 
 export function CoachTotalsGroup({coaches}) {
   const {t} = useTranslation('reports');
@@ -12,7 +12,7 @@ export function CoachTotalsGroup({coaches}) {
       {coaches.map(({id, name, colorIndex, sessionCount, minuteCount}) => (
         <DetailItem
           key={id}
-          leading={<Avatar name={name} colorIndex={colorIndex} size={36} />}
+          leading={<Monogram name={name} colorIndex={colorIndex} size={36} />}
           title={name}
           detail={t('lessonCount', {count: sessionCount})}
           trailing={

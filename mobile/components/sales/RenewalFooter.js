@@ -6,7 +6,7 @@ import {useRenewPackages} from '../../src/hooks/useRenewPackages';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {FooterBar} from '../layout/FooterBar';
-import {ProgressBar} from '../ProgressBar';
+import {MeterBar} from '../MeterBar';
 import {confirmAction} from '../sheets/confirmAction';
 
 function formatSum(previews, field) {
@@ -46,7 +46,7 @@ export function RenewalFooter({previews, offerId, isListIncomplete}) {
         {statusText}
       </AppText>
       {progress && (
-        <ProgressBar label={statusText} value={progress.doneCount} maximum={progress.totalCount} />
+        <MeterBar label={statusText} value={progress.doneCount} maximum={progress.totalCount} />
       )}
       <Button
         label={t('batch.submit', values)}

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../AppText';
 import {DetailGroup, DetailItem} from '../DetailGroup';
 import {Column} from '../layout/Flex';
-import {ProgressBar} from '../ProgressBar';
+import {MeterBar} from '../MeterBar';
 
 function hasPackageExpired({expiresOn}, today) {
   return expiresOn !== null && expiresOn < today;
@@ -25,7 +25,7 @@ function PackageItem({creditPackage, today, onPress}) {
         <AppText variant="detail" tone="secondaryText">
           {expiresOn ? t(expiryKey, {date: formatDate(expiresOn)}) : t('package.noExpiry')}
         </AppText>
-        <ProgressBar
+        <MeterBar
           label={title}
           value={counts.lessonsLeft}
           maximum={lessonsBought}

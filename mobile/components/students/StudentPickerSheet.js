@@ -7,11 +7,11 @@ import {getStudentsQuery} from '../../src/api/students';
 import {usePagedQuery} from '../../src/hooks/useApiQuery';
 import {useSearchText} from '../../src/hooks/useSearchText';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
-import {Avatar} from '../Avatar';
 import {Button} from '../Button';
 import {CheckIcon} from '../CheckIcon';
 import {EmptyState} from '../EmptyState';
 import {ListRow} from '../ListRow';
+import {Monogram} from '../Monogram';
 import {SearchField} from '../SearchField';
 import {SheetBody} from '../sheets/SheetBody';
 import {SheetList} from '../sheets/SheetList';
@@ -30,7 +30,7 @@ function StudentSearchList({excludedIds = [], getRowProps}) {
         items={studentsQuery.data?.filter(student => !excludedIds.includes(student.id))}
         renderItem={student => (
           <ListRow
-            leading={<Avatar name={student.name} size={36} />}
+            leading={<Monogram name={student.name} size={36} />}
             title={student.name}
             detail={student.birthYear && t('detail.born', student)}
             style={styles.row}

@@ -6,9 +6,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {AppText} from '../AppText';
-import {Avatar} from '../Avatar';
 import {Row} from '../layout/Flex';
 import {ListRow} from '../ListRow';
+import {Monogram} from '../Monogram';
 import {BalanceChip} from './BalanceChip';
 
 export const StudentRow = memo(function StudentRow({student, onSelect}) {
@@ -18,7 +18,7 @@ export const StudentRow = memo(function StudentRow({student, onSelect}) {
   const isExpiring = earliestExpiry <= addDays(today, EXPIRING_WINDOW_DAYS);
   return (
     <ListRow
-      leading={<Avatar name={student.name} />}
+      leading={<Monogram name={student.name} />}
       title={student.name}
       onPress={onSelect && (() => onSelect(student))}
     >

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
 
-import {Avatar} from '../Avatar';
 import {CheckIcon} from '../CheckIcon';
 import {IconTile} from '../IconTile';
 import {ListRow} from '../ListRow';
+import {Monogram} from '../Monogram';
 
-const AVATAR_SIZE = 40;
+const MONOGRAM_SIZE = 40;
 
 /** A row of a coach list, with an `icon` in place of a `coach`. `isSelected` makes it a radio. */
 export function CoachRow({coach, icon, isSelected, ...props}) {
@@ -16,9 +16,9 @@ export function CoachRow({coach, icon, isSelected, ...props}) {
     trailing: <CheckIcon isChecked={isSelected} />,
   };
   const leading = coach ? (
-    <Avatar name={coach.name} colorIndex={coach.colorIndex} size={AVATAR_SIZE} />
+    <Monogram name={coach.name} colorIndex={coach.colorIndex} size={MONOGRAM_SIZE} />
   ) : (
-    <IconTile icon={icon} tone="secondaryText" size={AVATAR_SIZE} isRound />
+    <IconTile icon={icon} tone="secondaryText" size={MONOGRAM_SIZE} isRound />
   );
   return (
     <ListRow leading={leading} title={coach?.name} style={styles.row} {...radioProps} {...props} />

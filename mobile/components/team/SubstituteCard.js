@@ -4,11 +4,11 @@ import {getSessionAvailabilityQuery} from '../../src/api/assignment';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {describeSessionTime} from '../../src/i18n/describeSession';
 import {openSheet} from '../../src/stores/sheetStore';
-import {Avatar} from '../Avatar';
 import {DetailGroup, DetailItem} from '../DetailGroup';
 import {Icon} from '../Icon';
 import {IconTile} from '../IconTile';
 import {Row} from '../layout/Flex';
+import {Monogram} from '../Monogram';
 import {UNCOVERED_APPEARANCE} from './appearances';
 import {AvailabilityChip} from './CoachAvailability';
 import {CoachPickerSheet} from './CoachPicker';
@@ -44,7 +44,7 @@ export function SubstituteCard({session, substitute, absentCoachId, onChange}) {
       />
       {substitute ? (
         <DetailItem
-          leading={<Avatar name={substitute.name} colorIndex={substitute.colorIndex} size={32} />}
+          leading={<Monogram name={substitute.name} colorIndex={substitute.colorIndex} size={32} />}
           title={substitute.name}
           trailing={
             <Row gap={2}>

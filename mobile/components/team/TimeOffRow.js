@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 
 import {removeTimeOff} from '../../src/api/assignment';
 import {useSave} from '../../src/hooks/useSave';
-import {Avatar} from '../Avatar';
 import {ListRow} from '../ListRow';
+import {Monogram} from '../Monogram';
 import {chooseOption} from '../sheets/chooseOption';
 import {StatusChipRow} from '../StatusChipRow';
 import {UNCOVERED_APPEARANCE} from './appearances';
@@ -55,7 +55,7 @@ export function TimeOffRow({timeOff}) {
 
   return (
     <ListRow
-      leading={<Avatar name={coachName} colorIndex={timeOff.coachColorIndex} />}
+      leading={<Monogram name={coachName} colorIndex={timeOff.coachColorIndex} />}
       title={coachName}
       detail={dateRangeText}
       isDisabled={save.isPending}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {DetailGroup, DetailItem} from '../../components/DetailGroup';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
-import {updateUser} from '../../src/api/account';
+import {updateOwnAccount} from '../../src/api/account';
 import {useSave} from '../../src/hooks/useSave';
 import {useSchemaForm} from '../../src/hooks/useSchemaForm';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
@@ -13,7 +13,7 @@ export function EditProfileScreen({navigation}) {
   const {t} = useTranslation('account');
   const {user} = useWorkspace().account;
   const form = useSchemaForm(profileSchema, {name: user.name});
-  const save = useSave({form, request: updateUser, onSuccess: navigation.goBack});
+  const save = useSave({form, request: updateOwnAccount, onSuccess: navigation.goBack});
   return (
     <FormScreen form={form} save={save} submitLabel={t('save')}>
       <TextField

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {Avatar} from '../../components/Avatar';
 import {DetailGroup, DetailItem} from '../../components/DetailGroup';
 import {ScrollScreen} from '../../components/layout/ScrollScreen';
 import {ListRow} from '../../components/ListRow';
+import {Monogram} from '../../components/Monogram';
 import {MORE_MENU} from '../../navigation/moreMenu';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 
@@ -18,7 +18,7 @@ export function MoreScreen({navigation}) {
   return (
     <ScrollScreen>
       <ListRow
-        leading={<Avatar name={account.user.name} />}
+        leading={<Monogram name={account.user.name} />}
         title={account.user.name}
         detail={t(`more.${membership.role}`, {businessName: business.name})}
         onPress={() => navigation.navigate('Settings')}

@@ -14,7 +14,7 @@ export function revokeToken(token) {
   return apiClient.post('/auth/sign-out', {}, {headers: {Authorization: `Bearer ${token}`}});
 }
 
-export function updateUser(changes, options) {
+export function updateOwnAccount(changes, options) {
   return apiClient.patch('/me', changes, options);
 }
 

@@ -20,10 +20,10 @@ const SCOPE_ICONS = {
 export function useRosterChanges(session) {
   const {t} = useTranslation('lessons');
   const {version} = session;
-  const removal = useSave({
+  const removalSave = useSave({
     request: (input, options) => removeSessionStudent(session.id, input, options),
   });
-  const addition = useSave({
+  const additionSave = useSave({
     request: (input, options) => addSessionStudent(session.id, input, options),
     onSuccess: ({conflicts}) => {
       const days = conflicts
@@ -58,7 +58,7 @@ export function useRosterChanges(session) {
     }
     const scope = session.seriesId ? await chooseScope('roster.addScope', student) : 'THIS_ONLY';
     if (scope) {
-      addition.submit({version, studentId: student.id, scope});
+      additionSave.submit({version, studentId: student.id, scope});
     }
   }
 
@@ -79,7 +79,7 @@ export function useRosterChanges(session) {
   async function removeStudent(student) {
     const scope = await chooseRemovalScope(student);
     if (scope) {
-      removal.submit({
+      removalSave.submit({
         version,
         studentId: student.id,
         scope,

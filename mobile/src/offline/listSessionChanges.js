@@ -1,12 +1,10 @@
-import {formatDay, formatTimeRange} from '@otterlane/domain/dateFormats';
-import {getLocalDate} from '@otterlane/domain/dates';
+import {describeSessionTime, joinStudentNames} from '../i18n/describeSession';
 
 const FIELD_FORMATTERS = {
-  time: (session, timezone) =>
-    `${formatDay(getLocalDate(session.startsAt, timezone))}, ${formatTimeRange(session, timezone)}`,
+  time: describeSessionTime,
   coach: session => session.coachName,
   location: session => session.location,
-  students: session => session.students.map(student => student.name).join(', '),
+  students: session => joinStudentNames(session.students),
 };
 
 /** Returns `{field, previousText, currentText}` for each field that differs between two versions. */

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {AddRow} from '../../../components/AddRow';
 import {AppText} from '../../../components/AppText';
-import {Avatar} from '../../../components/Avatar';
 import {DetailGroup, DetailItem} from '../../../components/DetailGroup';
 import {
   describeDiscount,
@@ -15,6 +14,7 @@ import {Column, Row} from '../../../components/layout/Flex';
 import {PagedList} from '../../../components/layout/PagedList';
 import {QueryState} from '../../../components/layout/QueryState';
 import {ListRow} from '../../../components/ListRow';
+import {Monogram} from '../../../components/Monogram';
 import {StatusChip} from '../../../components/StatusChip';
 import {StudentPickerSheet} from '../../../components/students/StudentPickerSheet';
 import {getSavedDiscountsQuery, getStandingDiscountsQuery} from '../../../src/api/discounts';
@@ -103,7 +103,7 @@ export function DiscountsScreen({navigation}) {
           }
           renderItem={discount => (
             <ListRow
-              leading={<Avatar name={discount.studentName} />}
+              leading={<Monogram name={discount.studentName} />}
               title={discount.studentName}
               detail={describeDiscount(discount)}
               onPress={() => openStanding(discount.studentId)}

@@ -1,13 +1,13 @@
 import {standingDiscountSchema} from '@otterlane/domain/schemas/discounts';
 import {useTranslation} from 'react-i18next';
 
-import {Avatar} from '../../../components/Avatar';
 import {DiscountFields} from '../../../components/discounts/DiscountFields';
 import {SavedDiscountChips} from '../../../components/discounts/SavedDiscountChips';
 import {DateField} from '../../../components/form/DateTimeFields';
 import {RemovableFormScreen} from '../../../components/form/RemovableFormScreen';
 import {QueryState} from '../../../components/layout/QueryState';
 import {ListRow} from '../../../components/ListRow';
+import {Monogram} from '../../../components/Monogram';
 import {deleteStandingDiscount, setStandingDiscount} from '../../../src/api/discounts';
 import {getStudentBillingQuery} from '../../../src/api/sales';
 import {BLANK_DISCOUNT} from '../../../src/forms/invoiceForm';
@@ -35,7 +35,7 @@ function StandingDiscountForm({billing: {studentId, studentName, standingDiscoun
       submitLabel={t('submit')}
     >
       <ListRow
-        leading={<Avatar name={studentName} />}
+        leading={<Monogram name={studentName} />}
         title={studentName}
         detail={t('standing.effect')}
       />

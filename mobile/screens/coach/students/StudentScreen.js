@@ -11,7 +11,7 @@ import {ScrollScreen} from '../../../components/layout/ScrollScreen';
 import {UpcomingLessonItem} from '../../../components/lessons/UpcomingLessonItem';
 import {PreviewGroup} from '../../../components/PreviewGroup';
 import {StatTiles} from '../../../components/StatTiles';
-import {useBalanceSummary} from '../../../components/students/BalanceChip';
+import {useBalanceSummary} from '../../../components/students/useBalanceSummary';
 import {CreditHistoryItem} from '../../../components/students/CreditHistoryItem';
 import {PackageGroup} from '../../../components/students/PackageGroup';
 import {ParentGroup} from '../../../components/students/ParentGroup';

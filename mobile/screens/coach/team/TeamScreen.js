@@ -2,12 +2,12 @@ import {keepPreviousData} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../../components/AppText';
-import {Avatar} from '../../../components/Avatar';
 import {EmptyState} from '../../../components/EmptyState';
 import {FloatingAddButton} from '../../../components/FloatingAddButton';
 import {Row} from '../../../components/layout/Flex';
 import {PagedList} from '../../../components/layout/PagedList';
 import {ListRow} from '../../../components/ListRow';
+import {Monogram} from '../../../components/Monogram';
 import {SearchField} from '../../../components/SearchField';
 import {MIN_SEARCHABLE_COACH_COUNT, NoCoachResults} from '../../../components/team/CoachSearchList';
 import {MemberStatusChips} from '../../../components/team/MemberStatusChips';
@@ -20,7 +20,7 @@ function MemberRow({member, onPress}) {
   const {t} = useTranslation('team');
   return (
     <ListRow
-      leading={<Avatar name={member.name} colorIndex={member.colorIndex} />}
+      leading={<Monogram name={member.name} colorIndex={member.colorIndex} />}
       title={member.name}
       onPress={onPress}
     >

@@ -16,7 +16,7 @@ function hashName(name) {
 }
 
 /** A coach passes their `colorIndex`. Anyone else gets a color that follows from their name. */
-export function Avatar({name, colorIndex = hashName(name), size = 46}) {
+export function Monogram({name, colorIndex = hashName(name), size = 46}) {
   const color = getAccentColor(useAppTheme().colors, colorIndex);
   const circleStyle = {
     width: size,

@@ -7,7 +7,7 @@ import {Icon} from '../Icon';
 import {Row} from '../layout/Flex';
 
 /** A session's pool, and its coach when the business has a team. */
-export function LessonPlace({session}) {
+export function LessonLocation({session}) {
   const {business} = useWorkspace();
   const backgroundColor = getAccentColor(useAppTheme().colors, session.coachColorIndex);
   return (

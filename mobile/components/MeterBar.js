@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import {createStylesHook, useAppTheme} from '../src/theme';
 
-export function ProgressBar({value, maximum, label, tone = 'primary'}) {
+export function MeterBar({value, maximum, label, tone = 'primary'}) {
   const styles = useStyles();
   const {colors} = useAppTheme();
   const fillStyle = {width: `${(100 * value) / maximum}%`, backgroundColor: colors[tone]};
