@@ -8,6 +8,7 @@ import {openSheet} from '../../src/stores/sheetStore';
 import {Button} from '../Button';
 import {CheckIcon} from '../CheckIcon';
 import {DetailGroup} from '../DetailGroup';
+import {hasMarks} from '../lessons/hasMarks';
 import {PreviewGroup} from '../PreviewGroup';
 import {SheetBody} from '../sheets/SheetBody';
 import {SheetList} from '../sheets/SheetList';
@@ -17,7 +18,7 @@ import {LessonSummaryItem} from './LessonSummaryItem';
 // An unmarked session is checked unless its id is listed, and a marked one only if it is listed.
 function LessonCheckbox({form, session}) {
   const {t} = useTranslation('cancellations');
-  const isMarked = session.students.some(student => student.outcome !== null);
+  const isMarked = hasMarks(session);
   const fieldName = isMarked ? 'markedSessionIds' : 'excludedSessionIds';
   const listedIds = useWatch({control: form.control, name: fieldName});
   const isListed = listedIds.includes(session.id);

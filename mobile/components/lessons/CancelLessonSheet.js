@@ -13,6 +13,7 @@ import {Callout} from '../Callout';
 import {SubmitButton} from '../form/SubmitButton';
 import {SheetBody} from '../sheets/SheetBody';
 import {CancelReasonField} from './CancelReasonField';
+import {hasMarks} from './hasMarks';
 import {ScopeField} from './LessonFields';
 
 export function CancelLessonSheet({session, onClose}) {
@@ -20,7 +21,7 @@ export function CancelLessonSheet({session, onClose}) {
   const {business} = useWorkspace();
   const {offerSharing} = useShareText();
   const time = formatInstant(session.startsAt, business.timezone);
-  const isMarked = session.students.some(student => student.outcome !== null);
+  const isMarked = hasMarks(session);
   const form = useSchemaForm(cancelSessionSchema, {
     version: session.version,
     reason: '',

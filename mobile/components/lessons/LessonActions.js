@@ -7,11 +7,12 @@ import {openSheet} from '../../src/stores/sheetStore';
 import {ShareLessonChangeItem} from '../cancellations/ShareLessonChangeItem';
 import {DetailGroup, DetailItem} from '../DetailGroup';
 import {CancelLessonSheet} from './CancelLessonSheet';
+import {hasMarks} from './hasMarks';
 
 export function LessonActions({session}) {
   const {t} = useTranslation('lessons');
   const navigation = useNavigation();
-  const isMarked = session.students.some(student => student.outcome !== null);
+  const isMarked = hasMarks(session);
   const save = useSave({
     request: (input, options) => restoreSession(session.id, input, options),
     successMessage: t('restore.done'),

@@ -18,7 +18,7 @@ export function getFamilyInvoiceQuery(invoiceId) {
   return {
     queryKey: [...queryKey, 'family'],
     queryFn,
-    initialData: () => findListedItem(LIST_PATH, invoiceId),
+    initialData: () => findListedItem({queryKey: [LIST_PATH]}, invoiceId),
     initialDataUpdatedAt: 0,
     gcTime: 0,
   };

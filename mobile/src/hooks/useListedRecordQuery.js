@@ -8,5 +8,7 @@ import {useApiQuery} from './useApiQuery';
 export function useListedRecordQuery(recordQuery, listQuery, id) {
   const query = useApiQuery(recordQuery);
   const [listPath] = listQuery.queryKey;
-  return query.data ? query : {...query, data: findListedItem(listPath, id), isPartial: true};
+  return query.data
+    ? query
+    : {...query, data: findListedItem({queryKey: [listPath]}, id), isPartial: true};
 }

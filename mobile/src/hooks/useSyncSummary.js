@@ -1,5 +1,5 @@
 import {formatInstant, formatInstantTime} from '@otterlane/domain/dateFormats';
-import {DEFAULT_TIMEZONE, getLocalDate} from '@otterlane/domain/dates';
+import {getLocalDate} from '@otterlane/domain/dates';
 import {useTranslation} from 'react-i18next';
 
 import {reviewMarks} from '../../components/offline/reviewMarks';
@@ -14,14 +14,13 @@ import {useWorkspace} from './useWorkspace';
 /** Returns the `{icon, tone, title, detail, action?}` of the sync state, or null when in sync. */
 export function useSyncSummary() {
   const {t} = useTranslation('offline');
-  const {account, business, today, hasPermission} = useWorkspace();
+  const {timezone, today, hasPermission} = useWorkspace();
   const isOnline = useIsOnline();
   const {queue, entries, isRetrying} = useAttendanceQueueStore();
   // The account is polled while the app is open, so its query tracks contact with the server.
   const accountQuery = useApiQuery(ACCOUNT_QUERY, {enabled: false});
 
   function describeLastSync() {
-    const timezone = (business ?? account.children[0])?.timezone ?? DEFAULT_TIMEZONE;
     const syncedAt = new Date(accountQuery.dataUpdatedAt).toISOString();
     const formatSyncTime =
       getLocalDate(syncedAt, timezone) === today ? formatInstantTime : formatInstant;

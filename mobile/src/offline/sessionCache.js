@@ -1,5 +1,6 @@
 import {notifyManager} from '@tanstack/react-query';
 
+import {findListedItem} from '../api/findListedItem';
 import {queryClient} from '../api/queryClient';
 import {PREFETCH_QUERY_KEY} from './prefetchQueries';
 import {findRosterStudent} from './queueEntries';
@@ -22,11 +23,9 @@ function listCachedQueries(filters) {
 
 /** Returns the session from the newest cached list that has it and is newer than `updatedAfter`. */
 export function findListedSession(sessionId, updatedAfter) {
-  return listCachedQueries(SESSION_LISTS)
-    .filter(query => query.state.dataUpdatedAt > updatedAfter)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(query => query.state.data.pages.flatMap(page => page.items))
-    .find(session => session.id === sessionId);
+  const isNewerList = query =>
+    SESSION_LISTS.predicate(query) && query.state.dataUpdatedAt > updatedAfter;
+  return findListedItem({predicate: isNewerList}, sessionId);
 }
 
 function mergeSession(cachedSession, session) {

@@ -1,0 +1,3 @@
+export function hasMarks(session) {
+  return session.students.some(student => student.outcome !== null);
+}
