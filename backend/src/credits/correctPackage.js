@@ -1,9 +1,10 @@
 import {getLocalDate} from '@otterlane/domain/dates';
 
 import {updateRecord} from '../database/updateRecord.js';
-import {createFieldError, createNotFoundError} from '../http/ApiError.js';
+import {createFieldError} from '../http/ApiError.js';
 import {lockStudents} from '../students/studentsSql.js';
 import {findLastPaidLessonStart, findPackage, insertPackageCorrection} from './creditsSql.js';
+import {getPackage} from './getPackage.js';
 import {settleCredits} from './settleCredits.js';
 
 async function assertCoversUsedLessons(transaction, {business}, creditPackage, input) {
@@ -19,15 +20,6 @@ async function assertCoversUsedLessons(transaction, {business}, creditPackage, i
     const message = `expected a date on or after ${minimumExpiry}, the purchase or last paid lesson`;
     throw createFieldError('EXPIRY_TOO_EARLY', 'expiresOn', message);
   }
-}
-
-// Voiding its invoice can delete a package after the access check.
-async function getPackage(database, packageId) {
-  const creditPackage = await findPackage(database, packageId);
-  if (!creditPackage) {
-    throw createNotFoundError('packageId', packageId);
-  }
-  return creditPackage;
 }
 
 export async function correctPackage(transaction, context, packageId, input) {

@@ -14,6 +14,7 @@ export const ALLOWED_ROLES = {
   'GET /students/:studentId/credit-history': [...VIEWERS, 'parent'],
   'POST /students/:studentId/packages': EDITORS,
   'PATCH /packages/:packageId': EDITORS,
+  'DELETE /packages/:packageId': EDITORS,
 };
 
 export async function createPathParameters({school, student}) {
