@@ -1,4 +1,4 @@
-import {addDays} from './dates.js';
+import {addDays, countDaysBetween} from './dates.js';
 
 const DEFAULT_PAYMENT_TERM_DAYS = 7;
 
@@ -9,6 +9,16 @@ export function getDefaultDueDate(today) {
 /** Returns the `expiresOn` of a package that is sold on `saleDate`, or null if it never expires. */
 export function getPackageExpiry({validityDays}, saleDate) {
   return validityDays ? addDays(saleDate, validityDays) : null;
+}
+
+/** A renewal's validity starts once the previous package runs out, at one lesson a week. */
+export function getValidityStart(today, previousPackage) {
+  if (!previousPackage) {
+    return today;
+  }
+  const {lessonsBought, lessonsUsed, expiresOn} = previousPackage;
+  const validDayCount = expiresOn ? Math.max(countDaysBetween(today, expiresOn), 0) : Infinity;
+  return addDays(today, Math.min(7 * (lessonsBought - lessonsUsed), validDayCount));
 }
 
 /** Returns the invoice `item` and `packageTerms` that sell a saved offer. */

@@ -60,7 +60,7 @@ export function describeClaim(invoice, {business}) {
   };
 }
 
-export function describeConfirmedClaim(invoice, {business}) {
+export function describeReceivedPayment(invoice, {business}) {
   return {
     type: 'PAYMENT_CONFIRMED',
     title: `Payment received for ${invoice.studentName}`,

@@ -2,7 +2,7 @@ import {updateRecord} from '../database/updateRecord.js';
 import {createFieldError} from '../http/ApiError.js';
 import {assertCanAnswerClaim} from './assertCanAnswerClaim.js';
 import {getInvoice} from './getInvoice.js';
-import {describeConfirmedClaim} from './invoiceNotices.js';
+import {describeReceivedPayment} from './invoiceNotices.js';
 import {lockInvoice} from './lockInvoice.js';
 import {notifyInvoiceParents} from './notifyInvoiceParents.js';
 
@@ -23,8 +23,6 @@ export async function markInvoicePaid(transaction, context, invoiceId, payment) 
     receivedOn,
     claimRejectionReason: null,
   });
-  if (invoice.claimedAt) {
-    await notifyInvoiceParents(transaction, context, [invoice], describeConfirmedClaim);
-  }
+  await notifyInvoiceParents(transaction, context, [invoice], describeReceivedPayment);
   return getInvoice(transaction, context, invoiceId);
 }

@@ -1,6 +1,7 @@
-import {getPackageExpiry} from '@otterlane/domain/invoiceTerms';
+import {getPackageExpiry, getValidityStart} from '@otterlane/domain/invoiceTerms';
 
 import {addPackages} from '../credits/addPackages.js';
+import {listPackages} from '../credits/creditsSql.js';
 import {markInvoicesSent, relinkKeptPackages, reserveInvoiceNumbers} from './invoicesSql.js';
 import {describeSentInvoice} from './invoiceNotices.js';
 import {notifyInvoiceParents} from './notifyInvoiceParents.js';
@@ -18,13 +19,19 @@ async function grantPackages(transaction, context, invoices) {
   const relinkingIds = invoices.filter(invoice => invoice.keptPackageId).map(({id}) => id);
   await relinkKeptPackages(transaction, relinkingIds);
 
+  const studentIds = invoices.map(invoice => invoice.studentId);
+  const openPackages = await listPackages(transaction, studentIds, {withCreditsOnly: true});
+  const openPackagesById = new Map(openPackages.map(row => [row.id, row]));
   const packages = invoices
     .filter(invoice => invoice.packageTerms && !invoice.keptPackageId)
-    .map(({id, studentId, packageTerms}) => ({
+    .map(({id, studentId, packageTerms, renewedFromPackageId}) => ({
       studentId,
       invoiceId: id,
       lessonsBought: packageTerms.lessonCount,
-      expiresOn: getPackageExpiry(packageTerms, context.today),
+      expiresOn: getPackageExpiry(
+        packageTerms,
+        getValidityStart(context.today, openPackagesById.get(renewedFromPackageId)),
+      ),
     }));
   await addPackages(transaction, context, packages);
 }

@@ -100,7 +100,7 @@ test('a renewal grants a package with the same terms', async () => {
   await sendRenewals(await previewExpiringSale());
 
   const {lessonsBought, expiresOn} = (await getStudent(school, student)).packages.at(-1);
-  assert.deepEqual([lessonsBought, expiresOn], [4, '2027-05-04']);
+  assert.deepEqual([lessonsBought, expiresOn], [4, '2027-05-10']);
 });
 
 test("a renewal leaves out the last sale's one-off items and discount", async () => {
