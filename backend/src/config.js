@@ -12,6 +12,8 @@ const environmentSchema = z.object({
   PORT: portSchema.default(3000),
   HOST: z.string().default('127.0.0.1'),
   TRUST_PROXY: z.string().optional(),
+  APP_STORE_URL: z.httpUrl('must be an HTTP URL').optional(),
+  PLAY_STORE_URL: z.httpUrl('must be an HTTP URL').optional(),
 });
 
 function parseEnvironment(schema, environment) {
@@ -40,6 +42,8 @@ export function readConfig(environment) {
     port: variables.PORT,
     host: variables.HOST,
     trustProxy: variables.TRUST_PROXY,
+    appStoreUrl: variables.APP_STORE_URL,
+    playStoreUrl: variables.PLAY_STORE_URL,
     logLevel: 'info',
   };
 }

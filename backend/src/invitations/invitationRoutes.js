@@ -13,7 +13,7 @@ const invitationParamsSchema = z.object({invitationId: idSchema});
 export async function registerInvitationRoutes(app) {
   app.get('/open', {
     config: {access: allowAnyone},
-    handler: (request, reply) => reply.type('text/html').send(renderInboxLinkPage()),
+    handler: (request, reply) => reply.type('text/html').send(renderInboxLinkPage(app.config)),
   });
 
   app.get('/invitations/:invitationId', {
@@ -21,8 +21,7 @@ export async function registerInvitationRoutes(app) {
     schema: {params: invitationParamsSchema},
     handler: async ({params}, reply) => {
       const invitation = await findInvitation(app.databasePool, params.invitationId);
-      const page = invitation ? renderInvitationPage(invitation) : renderInboxLinkPage();
-      return reply.type('text/html').send(page);
+      return reply.type('text/html').send(renderInvitationPage(app.config, invitation));
     },
   });
 
