@@ -12,8 +12,17 @@ function normalizeTitle(title) {
   return title.toLowerCase().replace(/[^a-z\d]/g, '');
 }
 
+const ALTERNATIVE_TITLES = {
+  name: 'Student name',
+  birthYear: 'Year of birth',
+  parentEmail: "Parent's email",
+  expiresOn: 'Expiry date',
+};
+
 const FIELDS_BY_TITLE = new Map(
-  Object.entries(STUDENT_CSV_COLUMNS).map(([field, title]) => [normalizeTitle(title), field]),
+  [STUDENT_CSV_COLUMNS, ALTERNATIVE_TITLES]
+    .flatMap(Object.entries)
+    .map(([field, title]) => [normalizeTitle(title), field]),
 );
 
 function listHeaderCandidates(text, delimiter) {

@@ -17,6 +17,7 @@ const EQUIVALENT_FILES = {
   semicolons: 'Name;Lessons left\nLim, Ava;4\n',
   tabs: 'Name\tLessons left\nLim, Ava\t4\n',
   'other header case and spacing': ' NAME ,lessons_left\n"Lim, Ava",4\n',
+  'the heading Student name': 'Student Name,Lessons left\n"Lim, Ava",4\n',
   'another column order': 'Lessons left,Name\n4,"Lim, Ava"\n',
   'extra columns': 'No.,Name,Level,Lessons left,\n1,"Lim, Ava",Gold,4,\n',
   'empty rows': '\nName,Lessons left\n,\n"Lim, Ava",4\n\n , \n',
