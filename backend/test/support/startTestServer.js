@@ -9,6 +9,7 @@ import {createApp} from '../../src/createApp.js';
 import {createPool} from '../../src/database/createDatabasePool.js';
 import {createTaskList, JOB_DEFINITIONS} from '../../src/jobs/jobDefinitions.js';
 import {TEST_START_INSTANT} from './fixtures.js';
+import {waitUntil} from './waitUntil.js';
 
 /**
  * Starts the API on loopback with a temporary database and a fake clock, mailer and push gateway.
@@ -37,6 +38,13 @@ export async function startTestServer(overrides) {
       taskList: createTaskList(dependencies),
       logger: new Logger(() => (level, message) => level === 'error' && app.log.warn(message)),
       noHandleSignals: true,
+    });
+    // runOnce resolves before it has recorded the result of its last job.
+    await waitUntil(async () => {
+      const lockedJobs = await queuePool.query(
+        'SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
+      );
+      return lockedJobs.rowCount === 0;
     });
   }
 
