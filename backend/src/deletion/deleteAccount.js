@@ -1,7 +1,9 @@
+import {groupByKey} from '@otterlane/domain/collections';
 import {getLocalDate} from '@otterlane/domain/dates';
 
-import {listUserMemberships} from '../accounts/accountsSql.js';
+import {listUserChildren, listUserMemberships} from '../accounts/accountsSql.js';
 import {updateRecord} from '../database/updateRecord.js';
+import {notifyParentLeft} from '../families/notifyParentLeft.js';
 import {createConflictError} from '../http/ApiError.js';
 import {enqueueDeviceTokenSync} from '../push/syncDeviceToken.js';
 import {leaveBusiness} from '../team/leaveBusiness.js';
@@ -25,11 +27,20 @@ async function leaveBusinesses(transaction, {user, now}) {
   }
 }
 
+async function notifyChildBusinesses(transaction, {user, now}) {
+  const allChildren = await listUserChildren(transaction, user.id);
+  for (const [id, children] of groupByKey(allChildren, child => child.businessId)) {
+    const business = {id, name: children[0].businessName};
+    await notifyParentLeft(transaction, {now, business}, children);
+  }
+}
+
 /** Ends the user's access and links at once. The eraseDeletedRecords job removes the rest later. */
 export async function deleteAccount(transaction, context) {
   const {user, now, authSecret} = context;
   await leaveBusinesses(transaction, context);
   await detachMemberships(transaction, user.id);
+  await notifyChildBusinesses(transaction, context);
   await redactChildRecords(transaction, user);
   for (const {token} of await deleteUserRecords(transaction, user)) {
     await enqueueDeviceTokenSync(transaction, authSecret, token);

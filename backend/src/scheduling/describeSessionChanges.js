@@ -17,6 +17,7 @@ function describeChange({before, after, note}, {business, coachNames}) {
   const getCoachName = session => coachNames.get(session.coachMembershipId);
   const parts = [
     `${formatStart(after)} at ${after.location}`,
+    after.location !== before.location && `instead of ${before.location}`,
     after.durationMin !== before.durationMin && `for ${after.durationMin} minutes`,
     after.startsAt !== before.startsAt && `(was ${formatStart(before)})`,
     after.coachMembershipId !== before.coachMembershipId &&

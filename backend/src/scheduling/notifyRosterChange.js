@@ -15,3 +15,16 @@ export async function notifyRosterChange(transaction, context, type, bookings) {
     await notifySessionChanges(transaction, context, type, changes);
   }
 }
+
+/** Tells the coach of those that are still to come. Parents hear of them from their reminders. */
+export async function notifyNewSessions(transaction, context, sessions) {
+  const changes = sessions
+    .filter(
+      ({startsAt, coachMembershipId}) =>
+        startsAt > context.now && coachMembershipId !== context.membership.id,
+    )
+    .map(session => ({before: session, after: session}));
+  if (changes.length > 0) {
+    await notifySessionChanges(transaction, context, 'STUDENT_ADDED', changes, {isStaffOnly: true});
+  }
+}

@@ -78,11 +78,17 @@ function mergeDigests(digests) {
  * Sends one notice to each parent and coach whom `changes` affect, except the coach who made them.
  * A parent's notice names only their own children.
  */
-export async function notifySessionChanges(transaction, context, type, changes) {
+export async function notifySessionChanges(
+  transaction,
+  context,
+  type,
+  changes,
+  {isStaffOnly} = {},
+) {
   const {business, membership} = context;
   const changesByStudent = indexChangesByStudent(changes);
   const studentIds = [...changesByStudent.keys()];
-  const parents = await listParentRecipients(transaction, studentIds);
+  const parents = isStaffOnly ? [] : await listParentRecipients(transaction, studentIds);
   const students = await listStudentsById(transaction, business.id, studentIds);
   const coaches = await listCoaches(transaction, business.id);
   const coachNames = new Map(coaches.map(coach => [coach.id, coach.name]));

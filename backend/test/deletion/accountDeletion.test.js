@@ -167,3 +167,13 @@ test('two coaches of the same two schools can delete their accounts concurrently
     await assert.doesNotReject(Promise.all(coaches.map(coach => coach.delete('/me'))));
   }
 });
+
+test("the Owner is told when a student's parent deletes their account", async () => {
+  const school = await createSchool(server);
+  const {parent} = await createFamily(school);
+
+  await parent.delete('/me');
+
+  const [notice] = await listNotifications(school.owner, 'PARENT_LEFT');
+  assert.equal(notice.payload.title, 'A parent stopped following Ava Lim at Test Swim');
+});
