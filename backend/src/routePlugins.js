@@ -22,12 +22,14 @@ import {registerOwnershipRoutes} from './ownership/ownershipRoutes.js';
 import {registerDeviceTokenRoutes} from './push/deviceTokenRoutes.js';
 import {registerReminderRoutes} from './reminders/reminderRoutes.js';
 import {registerReportRoutes} from './reports/reportRoutes.js';
+import {registerPackageOfferRoutes} from './sales/packageOfferRoutes.js';
 import {registerSaleRoutes} from './sales/saleRoutes.js';
 import {registerCalendarRoutes} from './scheduling/calendarRoutes.js';
 import {registerSchedulingRoutes} from './scheduling/schedulingRoutes.js';
 import {registerParentLinkRoutes} from './students/parentLinkRoutes.js';
 import {registerStudentRoutes} from './students/studentRoutes.js';
 import {registerCoachRoutes} from './team/coachRoutes.js';
+import {registerMembershipRoutes} from './team/membershipRoutes.js';
 
 export const ROUTE_PLUGINS = [
   registerAccountRoutes,
@@ -52,7 +54,9 @@ export const ROUTE_PLUGINS = [
   registerInboxRoutes,
   registerInvitationRoutes,
   registerInvoiceRoutes,
+  registerMembershipRoutes,
   registerOwnershipRoutes,
+  registerPackageOfferRoutes,
   registerParentLinkRoutes,
   registerReminderRoutes,
   registerReportRoutes,

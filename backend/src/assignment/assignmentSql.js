@@ -1,4 +1,4 @@
-import {empty, executeStatement, queryRow, queryRows, sql} from '../database/query.js';
+import {empty, executeStatement, queryColumn, queryRow, sql} from '../database/query.js';
 import {
   listSessionViews,
   matchDateRange,
@@ -7,9 +7,8 @@ import {
   matchUpcomingSession,
 } from '../scheduling/sessionViewsSql.js';
 
-async function listSessionIds(database, condition) {
-  const rows = await queryRows(database, sql`SELECT s.id FROM sessions s WHERE ${condition}`);
-  return rows.map(row => row.id);
+function listSessionIds(database, condition) {
+  return queryColumn(database, sql`SELECT s.id FROM sessions s WHERE ${condition}`);
 }
 
 export function filterBusinessSessionIds(database, {business}, sessionIds) {

@@ -1,9 +1,8 @@
 import {rankCandidates} from '@otterlane/domain/coachAvailability';
 
-import {createNotFoundError} from '../http/ApiError.js';
 import {listSessionRecords} from '../scheduling/sessionRecordsSql.js';
 import {listScopeSessionIds} from '../scheduling/sessionScope.js';
-import {listStudentsById} from '../students/studentsSql.js';
+import {assertKnownStudents} from '../students/studentAssertions.js';
 import {listUpcomingSessionIds} from './assignmentSql.js';
 import {getStudentNamesBySession} from './availabilitySql.js';
 import {loadCandidates} from './loadCandidates.js';
@@ -32,11 +31,7 @@ async function listCoachAvailability(database, context, records) {
 
 /** Ranks the active coaches for sessions that a form is about to create or move. */
 export async function listAvailabilityForPlan(database, context, {sessions, location, studentIds}) {
-  const students = await listStudentsById(database, context.business.id, studentIds);
-  const unknownId = studentIds.find(id => !students.some(student => student.id === id));
-  if (unknownId) {
-    throw createNotFoundError('studentIds', unknownId);
-  }
+  await assertKnownStudents(database, context, studentIds, 'studentIds');
   const records = sessions
     .map(session => ({...session, location, studentIds}))
     .sort((first, second) => first.startsAt.localeCompare(second.startsAt));

@@ -3,13 +3,14 @@ import {
   removeTimeOffSchema,
   timeOffSchema,
 } from '@otterlane/domain/schemas/assignment';
-import {dateSchema, idSchema, instantSchema} from '@otterlane/domain/schemas/common';
+import {dateSchema, idSchema} from '@otterlane/domain/schemas/common';
 import {z} from 'zod';
 
 import {createPermissionRule, requireBusinessPermission} from '../http/accessRules.js';
 import {buildPage, createPageQuerySchema, createPageSchema} from '../http/pagination.js';
 import {runIdempotentTransaction} from '../http/runIdempotentTransaction.js';
-import {sessionResponseSchema} from '../scheduling/sessionResponses.js';
+import {buildSessionPage, createSessionPageQuerySchema} from '../scheduling/sessionPage.js';
+import {sessionPageSchema} from '../scheduling/sessionResponses.js';
 import {listUncoveredSessions, summarizeUncoveredSessions} from './assignmentSql.js';
 import {createTimeOff} from './createTimeOff.js';
 import {previewTimeOff} from './previewTimeOff.js';
@@ -68,12 +69,12 @@ export async function registerTimeOffRoutes(app) {
   app.get('/businesses/:businessId/uncovered-sessions', {
     config: {access: requireBusinessPermission('manageSchedule')},
     schema: {
-      querystring: createPageQuerySchema([instantSchema, idSchema]),
-      response: {200: createPageSchema(sessionResponseSchema)},
+      querystring: createSessionPageQuerySchema(),
+      response: {200: sessionPageSchema},
     },
     handler: async ({context, query}) => {
       const sessions = await listUncoveredSessions(app.databasePool, context, query);
-      return buildPage(sessions, query.limit, session => [session.startsAt, session.id]);
+      return buildSessionPage(sessions, query.limit);
     },
   });
 

@@ -8,6 +8,8 @@ import {z} from 'zod';
 import {createPermissionRule, requireBusinessPermission} from '../http/accessRules.js';
 import {buildPage, createPageQuerySchema, createPageSchema} from '../http/pagination.js';
 import {runIdempotentTransaction} from '../http/runIdempotentTransaction.js';
+import {createSessionPageQuerySchema, getSessionPage} from '../scheduling/sessionPage.js';
+import {sessionPageSchema} from '../scheduling/sessionResponses.js';
 import {listBulkCancellations, matchBulkCancelledSessions} from './bulkCancellationsSql.js';
 import {
   bulkCancellationDetailSchema,
@@ -18,7 +20,6 @@ import {
 import {createBulkCancellation} from './createBulkCancellation.js';
 import {getBulkCancellation} from './getBulkCancellation.js';
 import {matchCancellableSessions} from './selectionSql.js';
-import {getSessionPage, sessionPageQuerySchema, sessionPageSchema} from './sessionPage.js';
 import {previewSelection} from './sessionSelection.js';
 import {undoBulkCancellation} from './undoBulkCancellation.js';
 
@@ -31,7 +32,7 @@ export async function registerBulkCancellationRoutes(app) {
   app.get('/businesses/:businessId/cancellable-sessions', {
     config: {access: requireBusinessPermission('manageSchedule')},
     schema: {
-      querystring: sessionFilterSchema.safeExtend(sessionPageQuerySchema.shape),
+      querystring: sessionFilterSchema.safeExtend(createSessionPageQuerySchema().shape),
       response: {200: sessionPageSchema},
     },
     handler: ({context, query}) =>
@@ -74,7 +75,7 @@ export async function registerBulkCancellationRoutes(app) {
 
   app.get('/bulk-cancellations/:bulkCancellationId/sessions', {
     config: {access: requireBulkCancellationPermission('manageSchedule')},
-    schema: {querystring: sessionPageQuerySchema, response: {200: sessionPageSchema}},
+    schema: {querystring: createSessionPageQuerySchema(), response: {200: sessionPageSchema}},
     handler: ({context, params, query}) => {
       const condition = matchBulkCancelledSessions(params.bulkCancellationId);
       return getSessionPage(app.databasePool, context, condition, query);

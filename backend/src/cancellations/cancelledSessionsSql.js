@@ -1,6 +1,6 @@
 import {addMinutes} from '@otterlane/domain/dates';
 
-import {executeStatement, queryRows, sql} from '../database/query.js';
+import {executeStatement, queryColumn, sql} from '../database/query.js';
 
 const FULL_RESTORE_WINDOW_MINUTES = 15;
 
@@ -30,23 +30,21 @@ export function matchOutsideClosures(timezone, closureCondition) {
  * A session that has ended did not take place, and automatic marking would charge for it, so it
  * qualifies only just after its cancellation, when the user is correcting a mistake.
  */
-export async function listRestorableSessionIds(database, {now}, condition) {
-  const rows = await queryRows(
+export function listRestorableSessionIds(database, {now}, condition) {
+  return queryColumn(
     database,
     sql`SELECT s.id FROM sessions s LEFT JOIN series ON series.id = s.series_id
         WHERE ${condition}
           AND (s.ends_at > ${now} OR s.cancelled_at > ${addMinutes(now, -FULL_RESTORE_WINDOW_MINUTES)})
           AND (series.cancelled_from IS NULL OR s.starts_at < series.cancelled_from)`,
   );
-  return rows.map(row => row.id);
 }
 
 /** Returns the ids of the students on the sessions that match `condition`. */
-export async function listRosterStudentIds(database, condition) {
-  const rows = await queryRows(
+export function listRosterStudentIds(database, condition) {
+  return queryColumn(
     database,
     sql`SELECT DISTINCT r.student_id FROM sessions s JOIN session_students r ON r.session_id = s.id
         WHERE ${condition}`,
   );
-  return rows.map(row => row.studentId);
 }

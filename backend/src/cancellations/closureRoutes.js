@@ -9,6 +9,8 @@ import {z} from 'zod';
 import {createPermissionRule, requireBusinessPermission} from '../http/accessRules.js';
 import {buildPage, createPageQuerySchema, createPageSchema} from '../http/pagination.js';
 import {runIdempotentTransaction} from '../http/runIdempotentTransaction.js';
+import {createSessionPageQuerySchema, getSessionPage} from '../scheduling/sessionPage.js';
+import {sessionPageSchema} from '../scheduling/sessionResponses.js';
 import {
   closureDetailSchema,
   closurePreviewSchema,
@@ -19,7 +21,6 @@ import {listPastClosures, listUpcomingClosures, matchClosedSessions} from './clo
 import {createClosure, previewClosure} from './createClosure.js';
 import {getClosure, getClosureRecord} from './getClosure.js';
 import {removeClosure} from './removeClosure.js';
-import {getSessionPage, sessionPageQuerySchema, sessionPageSchema} from './sessionPage.js';
 
 const requireClosurePermission = createPermissionRule({
   parameterName: 'closureId',
@@ -64,7 +65,7 @@ export async function registerClosureRoutes(app) {
 
   app.get('/closures/:closureId/sessions', {
     config: {access: requireClosurePermission('manageSchedule')},
-    schema: {querystring: sessionPageQuerySchema, response: {200: sessionPageSchema}},
+    schema: {querystring: createSessionPageQuerySchema(), response: {200: sessionPageSchema}},
     handler: async ({context, params, query}) => {
       const closure = await getClosureRecord(app.databasePool, params.closureId);
       const condition = matchClosedSessions(context, closure);

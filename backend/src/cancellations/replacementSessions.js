@@ -5,9 +5,7 @@ import {formatInstant} from '@otterlane/domain/dateFormats';
 
 import {generateSessions} from '../scheduling/generateSessions.js';
 import {listAffectedBookings, notifyRosterChange} from '../scheduling/notifyRosterChange.js';
-import {lockSessions} from '../scheduling/sessionLocksSql.js';
-import {listSessionRecords} from '../scheduling/sessionRecordsSql.js';
-import {isUnmarkedAndActive} from '../scheduling/sessionScope.js';
+import {isUnmarkedAndActive, lockSessionRecords} from '../scheduling/sessionScope.js';
 import {
   adjustGeneratedCounts,
   deleteSessions,
@@ -57,9 +55,7 @@ export async function removeReplacementSessions(transaction, context, originals)
   const seriesIds = listSeriesIds(originals);
   await adjustGeneratedCounts(transaction, originals, 1);
   const surplusIds = await listSurplusSessionIds(transaction, seriesIds, context.now);
-  await lockSessions(transaction, surplusIds);
-
-  const surplusSessions = await listSessionRecords(transaction, surplusIds);
+  const surplusSessions = await lockSessionRecords(transaction, surplusIds);
   const replacements = surplusSessions.filter(isUnmarkedAndActive);
   const replacementIds = replacements.map(session => session.id);
   await deleteSessions(transaction, replacementIds);

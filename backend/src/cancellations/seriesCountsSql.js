@@ -1,4 +1,4 @@
-import {executeStatement, queryRow, queryRows, sql} from '../database/query.js';
+import {executeStatement, queryColumn, queryRow, queryRows, sql} from '../database/query.js';
 
 const CAN_ADD_REPLACEMENTS = sql`series.occurrences IS NOT NULL AND series.cancelled_from IS NULL
   AND cardinality(series.student_ids) > 0`;
@@ -52,8 +52,8 @@ export function reopenSeries(transaction, seriesIds, today) {
  * Returns the ids of the last sessions of each series, as many as it has above its count. Leaves
  * out one that has started, was moved on its own, or has a substitute or a make-up student.
  */
-export async function listSurplusSessionIds(database, seriesIds, now) {
-  const rows = await queryRows(
+export function listSurplusSessionIds(database, seriesIds, now) {
+  return queryColumn(
     database,
     sql`SELECT s.id
         FROM series CROSS JOIN LATERAL (
@@ -66,12 +66,11 @@ export async function listSurplusSessionIds(database, seriesIds, now) {
           AND ARRAY(SELECT student_id FROM session_students WHERE session_id = s.id)
             <@ series.student_ids`,
   );
-  return rows.map(row => row.id);
 }
 
 /** Returns the ids that would follow their series' last occurrence if all were restored. */
-export async function listIdsBeyondOccurrenceCount(database, cancelledIds, unsavedSessions) {
-  const rows = await queryRows(
+export function listIdsBeyondOccurrenceCount(database, cancelledIds, unsavedSessions) {
+  return queryColumn(
     database,
     sql`WITH candidates AS (
           SELECT id, series_id, pattern_date FROM sessions WHERE id = ANY (${cancelledIds})
@@ -89,7 +88,6 @@ export async function listIdsBeyondOccurrenceCount(database, cancelledIds, unsav
             AND NOT s.is_cancelled_by_closure
         )`,
   );
-  return rows.map(row => row.id);
 }
 
 export function deleteSessions(transaction, sessionIds) {

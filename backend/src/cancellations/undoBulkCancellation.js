@@ -1,8 +1,8 @@
 import {updateRecord} from '../database/updateRecord.js';
 import {createConflictError} from '../http/ApiError.js';
 import {restoreSessionRecords} from '../scheduling/restoreSession.js';
-import {lockSchedule, lockSessions} from '../scheduling/sessionLocksSql.js';
-import {listSessionRecords} from '../scheduling/sessionRecordsSql.js';
+import {lockSchedule} from '../scheduling/sessionLocksSql.js';
+import {lockSessionRecords} from '../scheduling/sessionScope.js';
 import {listUndoableSessionIds, matchBulkCancelledSessions} from './bulkCancellationsSql.js';
 import {listRosterStudentIds} from './cancelledSessionsSql.js';
 import {revertPackageExtensions} from './revertPackageExtensions.js';
@@ -15,8 +15,7 @@ export async function undoBulkCancellation(transaction, context, bulkCancellatio
     const message = `bulk cancellation ${bulkCancellationId} has no restorable session`;
     throw createConflictError('NOTHING_TO_RESTORE', message);
   }
-  await lockSessions(transaction, sessionIds);
-  const sessions = await listSessionRecords(transaction, sessionIds);
+  const sessions = await lockSessionRecords(transaction, sessionIds);
   await restoreSessionRecords(transaction, context, sessions);
   await updateRecord(transaction, 'bulk_cancellations', bulkCancellationId, {
     undoneAt: context.now,

@@ -12,15 +12,17 @@ function getStatementName(text) {
   return statementNames.get(text);
 }
 
+function sendStatement(database, {text, values}) {
+  return database.query({name: getStatementName(text), text, values, rowMode: 'array'});
+}
+
 function convertToCamelCase(columnName) {
   return columnName.replace(/_(.)/g, (match, letter) => letter.toUpperCase());
 }
 
 /** Returns all rows, with column names in camel case. */
 export async function queryRows(database, statement) {
-  const {text, values} = statement;
-  const name = getStatementName(text);
-  const result = await database.query({name, text, values, rowMode: 'array'});
+  const result = await sendStatement(database, statement);
   const keys = result.fields.map(field => convertToCamelCase(field.name));
   return result.rows.map(columns => {
     const row = {};
@@ -35,6 +37,12 @@ export async function queryRow(database, statement) {
   return row;
 }
 
+/** Returns the first column of each row. */
+export async function queryColumn(database, statement) {
+  const {rows} = await sendStatement(database, statement);
+  return rows.map(([value]) => value);
+}
+
 export async function executeStatement(database, statement) {
-  await queryRows(database, statement);
+  await sendStatement(database, statement);
 }

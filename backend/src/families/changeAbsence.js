@@ -2,7 +2,7 @@
 import {formatInstant} from '@otterlane/domain/dateFormats';
 
 import {createConflictError, createNotFoundError} from '../http/ApiError.js';
-import {listStaffRecipients} from '../notifications/recipientsSql.js';
+import {findStaffRecipient} from '../notifications/recipientsSql.js';
 import {sendNotices} from '../notifications/sendNotices.js';
 import {assertSessionNotCancelled} from '../scheduling/sessionAssertions.js';
 import {lockSessions} from '../scheduling/sessionLocksSql.js';
@@ -41,10 +41,10 @@ async function notifyCoach(transaction, context, booking) {
     body: lines.filter(Boolean).join('\n'),
     subject: {sessionId},
   };
-  const notices = (await listStaffRecipients(transaction, business.id))
-    .filter(recipient => recipient.membershipId === booking.coachMembershipId)
-    .map(recipient => ({...notice, recipient}));
-  await sendNotices(transaction, context, notices);
+  const recipient = await findStaffRecipient(transaction, business.id, booking.coachMembershipId);
+  if (recipient) {
+    await sendNotices(transaction, context, [{...notice, recipient}]);
+  }
 }
 
 async function saveAbsence(transaction, context, booking, {isAbsenceReported, absenceNote}) {

@@ -1,11 +1,9 @@
+import {acquireBusinessLock} from '../database/acquireBusinessLock.js';
 import {executeStatement, queryRows, sql} from '../database/query.js';
 
 /** Serialises the imports of one business, so that the second of two sees the first's students. */
 export function lockImports(transaction, businessId) {
-  return executeStatement(
-    transaction,
-    sql`SELECT pg_advisory_xact_lock(hashtextextended(${`import:${businessId}`}, 0))`,
-  );
+  return acquireBusinessLock(transaction, 'import', businessId);
 }
 
 /** Returns one row per student and parent. A student with no parent has a null `parentEmail`. */

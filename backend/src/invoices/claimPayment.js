@@ -1,15 +1,14 @@
 import {updateRecord} from '../database/updateRecord.js';
-import {listStaffRecipients} from '../notifications/recipientsSql.js';
+import {findOwnerRecipient} from '../notifications/recipientsSql.js';
 import {sendNotices} from '../notifications/sendNotices.js';
 import {getInvoice} from './getInvoice.js';
 import {describeClaim} from './invoiceNotices.js';
 import {lockInvoice} from './lockInvoice.js';
 
 async function notifyOwner(transaction, context, invoice) {
-  const staff = await listStaffRecipients(transaction, context.business.id);
   await sendNotices(transaction, context, [
     {
-      recipient: staff.find(member => member.role === 'OWNER'),
+      recipient: await findOwnerRecipient(transaction, context.business.id),
       subject: {invoiceId: invoice.id, studentId: invoice.studentId},
       ...describeClaim(invoice, context),
     },

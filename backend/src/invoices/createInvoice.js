@@ -1,4 +1,4 @@
-import {assertActiveStudents} from '../students/assertActiveStudents.js';
+import {assertActiveStudents} from '../students/studentAssertions.js';
 import {buildDraft} from './buildDraft.js';
 import {completeDraftSave} from './completeDraftSave.js';
 import {insertDrafts, lockBilling} from './invoicesSql.js';

@@ -1,3 +1,4 @@
+import {acquireBusinessLock} from '../database/acquireBusinessLock.js';
 import {executeStatement, queryRow, queryRows, sql} from '../database/query.js';
 import {CURRENT_GST_RATE, CURRENT_ISSUER} from './invoiceViewsSql.js';
 
@@ -6,10 +7,7 @@ import {CURRENT_GST_RATE, CURRENT_ISSUER} from './invoiceViewsSql.js';
  * out deadlocks between invoices that refer to the same package. Take it before any student lock.
  */
 export function lockBilling(transaction, businessId) {
-  return executeStatement(
-    transaction,
-    sql`SELECT pg_advisory_xact_lock(hashtextextended(${`billing:${businessId}`}, 0))`,
-  );
+  return acquireBusinessLock(transaction, 'billing', businessId);
 }
 
 export function findInvoice(database, invoiceId) {

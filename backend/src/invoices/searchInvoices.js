@@ -1,5 +1,5 @@
 import {buildPage} from '../http/pagination.js';
-import {assertKnownStudents} from './assertKnownStudents.js';
+import {assertKnownStudents} from '../students/studentAssertions.js';
 import {listInvoiceViews} from './invoiceViewsSql.js';
 
 export async function searchInvoices(database, context, query) {

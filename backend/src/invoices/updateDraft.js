@@ -5,7 +5,7 @@ import {createInvoiceSchema} from '@otterlane/domain/schemas/invoices';
 import {updateRecord} from '../database/updateRecord.js';
 import {createFieldError} from '../http/ApiError.js';
 import {compileValidator} from '../http/schemaCompilers.js';
-import {assertActiveStudents} from '../students/assertActiveStudents.js';
+import {assertActiveStudents} from '../students/studentAssertions.js';
 import {buildDraft} from './buildDraft.js';
 import {completeDraftSave} from './completeDraftSave.js';
 import {lockInvoice} from './lockInvoice.js';

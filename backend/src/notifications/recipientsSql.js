@@ -1,4 +1,4 @@
-import {queryRows, sql} from '../database/query.js';
+import {queryRow, queryRows, sql} from '../database/query.js';
 
 /**
  * Returns one recipient per parent email, with that parent's `children` among `studentIds`, linked
@@ -19,11 +19,22 @@ export function listParentRecipients(database, studentIds) {
   );
 }
 
+function selectStaffRecipients(businessId) {
+  return sql`
+    SELECT id AS membership_id, email, user_id, role, status, permissions, 'STAFF' AS audience
+    FROM memberships WHERE business_id = ${businessId} AND status = 'ACTIVE'`;
+}
+
 /** Returns the business's active memberships as recipients. */
 export function listStaffRecipients(database, businessId) {
-  return queryRows(
-    database,
-    sql`SELECT id AS membership_id, email, user_id, role, status, permissions, 'STAFF' AS audience
-        FROM memberships WHERE business_id = ${businessId} AND status = 'ACTIVE'`,
-  );
+  return queryRows(database, selectStaffRecipients(businessId));
+}
+
+/** Returns undefined unless the membership is active. */
+export function findStaffRecipient(database, businessId, membershipId) {
+  return queryRow(database, sql`${selectStaffRecipients(businessId)} AND id = ${membershipId}`);
+}
+
+export function findOwnerRecipient(database, businessId) {
+  return queryRow(database, sql`${selectStaffRecipients(businessId)} AND role = 'OWNER'`);
 }

@@ -1,6 +1,6 @@
-import {assertKnownStudents} from '../invoices/assertKnownStudents.js';
 import {insertDrafts, lockBilling} from '../invoices/invoicesSql.js';
 import {sendDrafts} from '../invoices/sendDrafts.js';
+import {assertKnownStudents} from '../students/studentAssertions.js';
 import {lockStudents} from '../students/studentsSql.js';
 import {previewRenewals} from './previewRenewals.js';
 import {listCandidatesById} from './renewalsSql.js';

@@ -6,13 +6,10 @@ import {createPageQuerySchema, createPageSchema} from '../http/pagination.js';
 import {runIdempotentTransaction} from '../http/runIdempotentTransaction.js';
 import {getStudentBilling} from './getStudentBilling.js';
 import {listDueRenewals} from './listDueRenewals.js';
-import {registerPackageOfferRoutes} from './packageOfferRoutes.js';
 import {renewPackages} from './renewPackages.js';
 import {renewalPreviewSchema, renewalResultSchema, studentBillingSchema} from './saleResponses.js';
 
 export async function registerSaleRoutes(app) {
-  app.register(registerPackageOfferRoutes);
-
   app.get('/students/:studentId/billing', {
     config: {access: requireStudentPermission('manageInvoices')},
     schema: {response: {200: studentBillingSchema}},

@@ -1,4 +1,4 @@
-import {assertActiveStudents} from '../students/assertActiveStudents.js';
+import {assertActiveStudents} from '../students/studentAssertions.js';
 import {assertActiveCoach} from '../team/assertActiveCoach.js';
 
 export async function assertParticipants(database, context, {studentIds, coachMembershipId}) {

@@ -1,5 +1,5 @@
 import {MAX_PAGE_SIZE} from '@otterlane/domain/limits';
-import {idSchema, instantSchema} from '@otterlane/domain/schemas/common';
+import {idSchema} from '@otterlane/domain/schemas/common';
 import {addDateRange} from '@otterlane/domain/schemas/scheduling';
 import {z} from 'zod';
 
@@ -8,17 +8,14 @@ import {
   requireSessionPermission,
   requireStudentPermission,
 } from '../http/accessRules.js';
-import {
-  buildPage,
-  buildSinglePage,
-  createPageQuerySchema,
-  createPageSchema,
-} from '../http/pagination.js';
+import {buildSinglePage, createPageSchema} from '../http/pagination.js';
 import {listRecentLocations} from './locationsSql.js';
+import {buildSessionPage, createSessionPageQuerySchema} from './sessionPage.js';
 import {
   childSessionSchema,
   dayCountSchema,
   restrictToChild,
+  sessionPageSchema,
   sessionResponseSchema,
 } from './sessionResponses.js';
 import {
@@ -30,18 +27,14 @@ import {
 } from './sessionViewsSql.js';
 
 const coachFilter = {coachMembershipId: idSchema.optional()};
-const sessionPageQuerySchema = createPageQuerySchema([instantSchema, idSchema], MAX_PAGE_SIZE);
-
-function buildSessionPage(sessions, limit) {
-  return buildPage(sessions, limit, session => [session.startsAt, session.id]);
-}
+const sessionPageQuerySchema = createSessionPageQuerySchema(MAX_PAGE_SIZE);
 
 export async function registerCalendarRoutes(app) {
   app.get('/businesses/:businessId/sessions', {
     config: {access: requireBusinessPermission('viewBusiness')},
     schema: {
       querystring: addDateRange(sessionPageQuerySchema.extend(coachFilter)),
-      response: {200: createPageSchema(sessionResponseSchema)},
+      response: {200: sessionPageSchema},
     },
     handler: async ({context, query}) =>
       buildSessionPage(await listBusinessSessions(app.databasePool, context, query), query.limit),
@@ -51,7 +44,7 @@ export async function registerCalendarRoutes(app) {
     config: {access: requireBusinessPermission('markAttendance')},
     schema: {
       querystring: sessionPageQuerySchema.extend(coachFilter),
-      response: {200: createPageSchema(sessionResponseSchema)},
+      response: {200: sessionPageSchema},
     },
     handler: async ({context, query}) =>
       buildSessionPage(await listUnmarkedSessions(app.databasePool, context, query), query.limit),

@@ -4,7 +4,7 @@ import {MAX_STUDENTS_PER_SESSION} from '@otterlane/domain/limits';
 import {discardMarks} from '../attendance/discardMarks.js';
 import {updateRecord} from '../database/updateRecord.js';
 import {createConflictError, createFieldError, createNotFoundError} from '../http/ApiError.js';
-import {assertActiveStudents} from '../students/assertActiveStudents.js';
+import {assertActiveStudents} from '../students/studentAssertions.js';
 import {listConflicts} from './conflictsSql.js';
 import {listAffectedBookings, notifyRosterChange} from './notifyRosterChange.js';
 import {addToRosters, removeFromRosters} from './rosterSql.js';

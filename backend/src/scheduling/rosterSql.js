@@ -1,4 +1,4 @@
-import {executeStatement, queryRows, sql} from '../database/query.js';
+import {executeStatement, queryColumn, queryRows, sql} from '../database/query.js';
 import {updateSessionCompletion} from './sessionRecordsSql.js';
 
 const IS_UNMARKED = sql`NOT EXISTS (
@@ -41,11 +41,10 @@ export async function removeFromRosters(transaction, sessionIds, studentId) {
   await recordRosterChange(transaction, changedRows);
 }
 
-export async function listFutureUnmarkedSessionIds(database, studentId, now) {
-  const rows = await queryRows(
+export function listFutureUnmarkedSessionIds(database, studentId, now) {
+  return queryColumn(
     database,
     sql`SELECT s.id FROM session_students r JOIN sessions s ON s.id = r.session_id
         WHERE r.student_id = ${studentId} AND s.starts_at > ${now} AND ${IS_UNMARKED}`,
   );
-  return rows.map(row => row.id);
 }

@@ -1,15 +1,13 @@
 // Lock order: the business's schedule, then sessions by id, then students by id.
-import {executeStatement, queryRows, sql} from '../database/query.js';
+import {acquireBusinessLock} from '../database/acquireBusinessLock.js';
+import {queryRows, sql} from '../database/query.js';
 
 /**
  * Serialises the schedule changes of one business, so that a change to a series, a coach or a
  * closure cannot miss a session that is being generated. Attendance does not take this lock.
  */
 export function lockSchedule(transaction, businessId) {
-  return executeStatement(
-    transaction,
-    sql`SELECT pg_advisory_xact_lock(hashtextextended(${`schedule:${businessId}`}, 0))`,
-  );
+  return acquireBusinessLock(transaction, 'schedule', businessId);
 }
 
 export function lockSessions(transaction, sessionIds) {

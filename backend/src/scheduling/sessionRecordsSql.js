@@ -1,6 +1,6 @@
 // Session records are the stored rows that actions read and write. sessionViewsSql.js builds
 // responses.
-import {executeStatement, queryRows, sql} from '../database/query.js';
+import {executeStatement, queryColumn, queryRows, sql} from '../database/query.js';
 
 /** Returns the records in time order, each with `studentIds` and `markedStudentIds`. */
 export function listSessionRecords(database, sessionIds) {
@@ -15,15 +15,14 @@ export function listSessionRecords(database, sessionIds) {
 }
 
 /** Returns the ids of the series' sessions that start after both the session and `now`. */
-export async function listFollowingSessionIds(database, sessionId, now) {
-  const rows = await queryRows(
+export function listFollowingSessionIds(database, sessionId, now) {
+  return queryColumn(
     database,
     sql`SELECT following.id
         FROM sessions selected JOIN sessions following USING (series_id)
         WHERE selected.id = ${sessionId}
           AND following.starts_at > greatest(selected.starts_at, ${now})`,
   );
-  return rows.map(row => row.id);
 }
 
 export function insertSessions(transaction, businessId, sessions) {

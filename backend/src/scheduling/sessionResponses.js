@@ -1,6 +1,8 @@
 import {outcomeSchema} from '@otterlane/domain/schemas/attendance';
 import {z} from 'zod';
 
+import {createPageSchema} from '../http/pagination.js';
+
 const rosterEntrySchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -43,6 +45,8 @@ export const sessionResponseSchema = childSessionSchema.extend({
   hasConflict: z.boolean(),
   isUncovered: z.boolean(),
 });
+
+export const sessionPageSchema = createPageSchema(sessionResponseSchema);
 
 export const conflictListSchema = z.array(
   z.object({

@@ -15,7 +15,6 @@ import {runIdempotentTransaction} from '../http/runIdempotentTransaction.js';
 import {listCoaches, listCoachWorkloads} from './coachesSql.js';
 import {inviteCoach} from './inviteCoach.js';
 import {leaveBusiness} from './leaveBusiness.js';
-import {registerMembershipRoutes} from './membershipRoutes.js';
 import {listTeamMembers} from './membershipsSql.js';
 import {coachNameSchema, coachWorkloadSchema, teamMemberSchema} from './teamResponses.js';
 
@@ -31,8 +30,6 @@ const teamQuerySchema = createPageQuerySchema([
 });
 
 export async function registerCoachRoutes(app) {
-  app.register(registerMembershipRoutes);
-
   app.get('/businesses/:businessId/coaches', {
     config: {access: requireBusinessPermission('manageSchedule')},
     schema: {response: {200: createPageSchema(coachNameSchema)}},
