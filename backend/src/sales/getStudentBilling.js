@@ -1,17 +1,15 @@
-import {listSiblings} from '../discounts/siblingsSql.js';
 import {previewRenewals} from './previewRenewals.js';
 import {listCandidatesById} from './renewalsSql.js';
 
 export async function getStudentBilling(database, context, studentId) {
   const candidates = await listCandidatesById(database, context, [studentId]);
   const [renewal] = await previewRenewals(database, context, candidates);
-  const siblings = await listSiblings(database, context.business.id, studentId);
   return {
     studentId,
     studentName: renewal.studentName,
     hasParent: renewal.hasParent,
     standingDiscount: renewal.standingDiscount,
-    siblingNames: siblings.map(sibling => sibling.name),
+    siblingNames: renewal.siblingNames,
     renewal,
   };
 }

@@ -3,6 +3,7 @@ import {addDays} from '@otterlane/domain/dates';
 
 import {selectCreditBalance} from '../credits/creditsSql.js';
 import {empty, queryRows, sql} from '../database/query.js';
+import {SIBLING_NAMES} from '../discounts/siblingsSql.js';
 
 /**
  * A sale can leave a student low or expiring: it may settle owed lessons, or be valid for days
@@ -30,11 +31,15 @@ function createDueCondition(today) {
 
 // A renewal candidate is a student with their latest package, last sale and standing discount.
 // `pending_invoice_id` is a draft that already sells them a package.
-function selectCandidates({business, today}) {
+function selectCandidates({business, now, today}) {
   return sql`
     SELECT s.id AS student_id, s.name AS student_name, s.sort_name, s.archived, balance.*,
       latest.id AS renewed_from_package_id, pending.id AS pending_invoice_id, sale.last_sale,
-      ${createDueCondition(today)} AS is_due,
+      ${createDueCondition(today)} AS is_due, ${SIBLING_NAMES} AS sibling_names,
+      EXISTS (
+        SELECT FROM session_students r JOIN sessions ON sessions.id = r.session_id
+        WHERE r.student_id = s.id AND starts_at > ${now} AND cancelled_at IS NULL
+      ) AS has_upcoming_session,
       EXISTS (SELECT FROM parent_links WHERE student_id = s.id AND invited_at IS NOT NULL)
         AS has_parent,
       (SELECT coalesce(sum(total_cents), 0) FROM invoices WHERE student_id = s.id AND status = 'SENT')

@@ -23,6 +23,8 @@ export const renewalPreviewSchema = billedStudentSchema.extend({
   earliestExpiry: z.string().nullable(),
   unpaidCents: z.int(),
   isDue: z.boolean(),
+  hasUpcomingSession: z.boolean(),
+  siblingNames: z.array(z.string()),
   renewedFromPackageId: z.string().nullable(),
   pendingInvoiceId: z.string().nullable(),
   invoice: staffInvoiceResponseSchema
