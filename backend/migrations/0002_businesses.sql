@@ -40,6 +40,7 @@ CREATE UNIQUE INDEX ON memberships (business_id, email) WHERE former_user_id IS 
 CREATE UNIQUE INDEX memberships_owner_key ON memberships (business_id) WHERE role = 'OWNER';
 CREATE UNIQUE INDEX ON memberships (business_id) WHERE is_transfer_offered;
 CREATE INDEX ON memberships (email) WHERE status = 'INVITED';
+CREATE INDEX ON memberships (former_user_id) WHERE former_user_id IS NOT NULL;
 
 -- Memberships with the name to display, which is the invited email until the user gives a name.
 CREATE VIEW coaches AS

@@ -25,3 +25,4 @@ CREATE TABLE parent_links (
 );
 CREATE INDEX ON parent_links (parent_user_id, student_id);
 CREATE INDEX ON parent_links (invite_email);
+CREATE INDEX ON parent_links (student_id) WHERE invited_at IS NULL;

@@ -11,6 +11,7 @@ CREATE TABLE notifications (
 );
 CREATE INDEX ON notifications (user_id, sequence_number);
 CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
+CREATE INDEX ON notifications (business_id);
 
 -- Email that waits for its job. The job row holds only the id, and this row is deleted once sent.
 CREATE TABLE outgoing_emails (
@@ -21,6 +22,7 @@ CREATE TABLE outgoing_emails (
   payload jsonb NOT NULL,
   created_at timestamptz NOT NULL
 );
+CREATE INDEX ON outgoing_emails (recipient);
 
 CREATE TABLE device_tokens (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

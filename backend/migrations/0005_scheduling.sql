@@ -66,6 +66,8 @@ CREATE INDEX ON sessions (business_id, starts_at, id);
 CREATE INDEX ON sessions (coach_membership_id, starts_at, id);
 CREATE INDEX ON sessions (regular_coach_membership_id, starts_at)
   WHERE regular_coach_membership_id IS NOT NULL;
+CREATE INDEX ON sessions (coach_changed_by_membership_id)
+  WHERE coach_changed_by_membership_id IS NOT NULL;
 CREATE INDEX sessions_unmarked_idx ON sessions (business_id, starts_at, id)
   WHERE status IN ('SCHEDULED', 'RESCHEDULED');
 CREATE INDEX ON sessions (business_id, ends_at) WHERE auto_marked_at IS NULL;

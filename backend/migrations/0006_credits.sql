@@ -5,6 +5,7 @@ CREATE TABLE credit_packages (
   student_id uuid NOT NULL REFERENCES students ON DELETE CASCADE,
   lessons_bought integer NOT NULL CHECK (lessons_bought > 0),
   lessons_used integer NOT NULL DEFAULT 0,
+  has_credits boolean NOT NULL GENERATED ALWAYS AS (lessons_used < lessons_bought) STORED,
   purchased_on date NOT NULL,
   expires_on date,
   invoice_id uuid,
@@ -12,6 +13,8 @@ CREATE TABLE credit_packages (
   CHECK (lessons_used BETWEEN 0 AND lessons_bought),
   UNIQUE (student_id, id)
 );
+CREATE INDEX ON credit_packages (student_id, sequence_number);
+CREATE INDEX ON credit_packages (student_id, expires_on) WHERE has_credits;
 
 CREATE TABLE package_corrections (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -36,6 +36,7 @@ CREATE TABLE bulk_cancellations (
   undone_at timestamptz
 );
 CREATE INDEX ON bulk_cancellations (business_id, sequence_number);
+CREATE INDEX ON bulk_cancellations (coach_membership_id);
 
 CREATE TABLE package_extensions (
   credit_package_id uuid NOT NULL REFERENCES credit_packages ON DELETE CASCADE,

@@ -38,6 +38,9 @@ CREATE TABLE invoices (
   gst_rate_percent integer,
   sent_at timestamptz,
   sort_instant timestamptz(3) NOT NULL GENERATED ALWAYS AS (coalesce(sent_at, created_at)) STORED,
+  search_text text NOT NULL GENERATED ALWAYS AS (
+    lower(coalesce(number, '') || ' ' || coalesce(discount_label, ''))
+  ) STORED,
 
   claimed_at timestamptz,
   claim_rejection_reason text,
@@ -56,7 +59,8 @@ CREATE TABLE invoices (
   CHECK (num_nulls(paid_at, received_on) = CASE status WHEN 'PAID' THEN 0 ELSE 2 END),
   UNIQUE (business_id, number)
 );
-CREATE INDEX ON invoices (business_id, sort_instant, sequence_number);
+CREATE INDEX invoices_list_idx ON invoices (business_id, sort_instant, sequence_number)
+  INCLUDE (id, student_id, search_text);
 CREATE INDEX ON invoices (business_id, status, sort_instant, sequence_number);
 CREATE INDEX ON invoices (student_id, sort_instant, sequence_number);
 CREATE INDEX ON invoices (student_id) WHERE status = 'DRAFT';

@@ -11,4 +11,4 @@ CREATE TABLE weekly_reports (
 CREATE INDEX ON invoices (business_id, sent_at) INCLUDE (total_cents, discount_cents)
   WHERE status <> 'VOID';
 CREATE INDEX ON invoices (business_id, received_on) INCLUDE (total_cents);
-CREATE INDEX ON credit_packages (expires_on);
+CREATE INDEX ON credit_packages (expires_on) WHERE has_credits;

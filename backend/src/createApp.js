@@ -16,6 +16,8 @@ import {ROUTE_PLUGINS} from './routePlugins.js';
 const COMPRESSION_OPTIONS = {
   encodings: ['gzip'],
   threshold: 2048,
+  // A gzip stream costs more CPU and memory than compressing a page of results in one call.
+  syncThreshold: 128 * 1024,
   zlibOptions: {level: zlibConstants.Z_BEST_SPEED},
   // The app sends no compressed body.
   globalDecompression: false,

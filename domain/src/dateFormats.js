@@ -1,6 +1,9 @@
 import moment from 'moment-timezone';
 
-import {addMinutes, getLocalDate, getLocalTime} from './dates.js';
+import {addMinutes, formatInstantAs} from './dates.js';
+
+const DAY_PATTERN = 'ddd D MMM';
+const TIME_PATTERN = 'h:mm a';
 
 /** Formats a date with a moment pattern. */
 export function formatDateAs(date, pattern) {
@@ -14,22 +17,22 @@ export function formatDate(date) {
 
 /** `Mon 11 Jan` */
 export function formatDay(date) {
-  return formatDateAs(date, 'ddd D MMM');
+  return formatDateAs(date, DAY_PATTERN);
 }
 
 /** `4:00 pm` */
 export function formatTime(time) {
-  return moment.utc(time, 'HH:mm').format('h:mm a');
+  return moment.utc(time, 'HH:mm').format(TIME_PATTERN);
 }
 
 /** `4:00 pm` */
 export function formatInstantTime(instant, timezone) {
-  return formatTime(getLocalTime(instant, timezone));
+  return formatInstantAs(instant, timezone, TIME_PATTERN);
 }
 
 /** `Mon 11 Jan, 4:00 pm` */
 export function formatInstant(instant, timezone) {
-  return `${formatDay(getLocalDate(instant, timezone))}, ${formatInstantTime(instant, timezone)}`;
+  return formatInstantAs(instant, timezone, `${DAY_PATTERN}, ${TIME_PATTERN}`);
 }
 
 /** `4:00 – 4:45 pm`, `11:30 am – 12:15 pm` */

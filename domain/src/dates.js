@@ -11,12 +11,17 @@ export function isTimezone(name) {
   return moment.tz.zone(name)?.name === name;
 }
 
+/** Formats an instant with a moment pattern. */
+export function formatInstantAs(instant, timezone, pattern) {
+  return moment.tz(new Date(instant), timezone).format(pattern);
+}
+
 export function getLocalDate(instant, timezone) {
-  return moment.tz(new Date(instant), timezone).format(DATE_FORMAT);
+  return formatInstantAs(instant, timezone, DATE_FORMAT);
 }
 
 export function getLocalTime(instant, timezone) {
-  return moment.tz(new Date(instant), timezone).format('HH:mm');
+  return formatInstantAs(instant, timezone, 'HH:mm');
 }
 
 export function createInstant(date, time, timezone) {

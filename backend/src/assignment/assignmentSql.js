@@ -2,13 +2,17 @@ import {empty, executeStatement, queryColumn, queryRow, sql} from '../database/q
 import {
   listSessionViews,
   matchDateRange,
-  matchUncoveredSession,
   matchUnendedSession,
   matchUpcomingSession,
 } from '../scheduling/sessionViewsSql.js';
+import {matchSessionDuringTimeOff} from './timeOffSql.js';
+
+function selectSessionIds(condition) {
+  return sql`SELECT s.id FROM sessions s WHERE ${condition}`;
+}
 
 function listSessionIds(database, condition) {
-  return queryColumn(database, sql`SELECT s.id FROM sessions s WHERE ${condition}`);
+  return queryColumn(database, selectSessionIds(condition));
 }
 
 export function filterBusinessSessionIds(database, {business}, sessionIds) {
@@ -67,15 +71,20 @@ export function replaceSeriesCoach(transaction, membershipId, replacementId) {
   );
 }
 
-// Naming the absent coaches first limits the scan to their sessions.
+// Starting from each absence limits the scan to the absent coach's sessions during it.
 function matchBusinessUncoveredSessions(context) {
-  const {business, today} = context;
-  return sql`s.coach_membership_id = ANY (ARRAY(
-      SELECT membership_id FROM time_off WHERE business_id = ${business.id} AND end_date >= ${today}
-      UNION
-      SELECT id FROM memberships WHERE business_id = ${business.id} AND status = 'DEACTIVATED'
-    ))
-    AND ${matchUncoveredSession(context)}`;
+  const {business, today, now} = context;
+  const unnestSessionIds = condition => sql`unnest(ARRAY(${selectSessionIds(condition)}))`;
+  const isDuringTimeOff = sql`s.coach_membership_id = t.membership_id
+    AND ${matchSessionDuringTimeOff(context)}`;
+  const isAfterDeactivation = sql`s.coach_membership_id = m.id AND ${matchUpcomingSession(now)}`;
+  return sql`s.id = ANY (ARRAY(
+    SELECT ${unnestSessionIds(isDuringTimeOff)} FROM time_off t
+    WHERE t.business_id = ${business.id} AND t.end_date >= ${today}
+    UNION
+    SELECT ${unnestSessionIds(isAfterDeactivation)} FROM memberships m
+    WHERE m.business_id = ${business.id} AND m.status = 'DEACTIVATED'
+  ))`;
 }
 
 export function listUncoveredSessions(database, context, pageQuery) {

@@ -1,10 +1,15 @@
 import {empty, executeStatement, queryRow, queryRows, sql} from '../database/query.js';
 import {matchUpcomingSession} from '../scheduling/sessionViewsSql.js';
 
-function selectTimeOffViews({business, now}) {
-  const isAffected = sql`${matchUpcomingSession(now)}
+/** A condition that the session `s` is upcoming, and starts on a date of the time off `t`. */
+export function matchSessionDuringTimeOff({business, now}) {
+  return sql`${matchUpcomingSession(now)}
     AND s.starts_at >= t.start_date::timestamp AT TIME ZONE ${business.timezone}
     AND s.starts_at < (t.end_date + 1)::timestamp AT TIME ZONE ${business.timezone}`;
+}
+
+function selectTimeOffViews(context) {
+  const isAffected = matchSessionDuringTimeOff(context);
   return sql`
     SELECT t.id, t.membership_id, t.start_date, t.end_date,
       coach.name AS coach_name, coach.color_index AS coach_color_index,

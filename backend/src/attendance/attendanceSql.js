@@ -1,4 +1,4 @@
-import {executeStatement, queryRows, sql} from '../database/query.js';
+import {executeStatement, queryColumn, queryRows, sql} from '../database/query.js';
 
 /** Returns one row per student on the sessions' rosters, with their mark if they have one. */
 export function listRosterMarks(database, sessionIds) {
@@ -36,15 +36,14 @@ export function writeMarks(transaction, {user, now}, marks) {
   );
 }
 
-export async function listAutoMarkSessionIds(database, business, {endedBefore, limit}) {
-  const rows = await queryRows(
+export function listAutoMarkSessionIds(database, business, {endedBefore, limit}) {
+  return queryColumn(
     database,
     sql`SELECT id FROM sessions
         WHERE business_id = ${business.id} AND auto_marked_at IS NULL
           AND ends_at > ${business.autoMarkEnabledAt} AND ends_at <= ${endedBefore}
         ORDER BY ends_at LIMIT ${limit}`,
   );
-  return rows.map(row => row.id);
 }
 
 export function recordAutoMarking(transaction, sessionIds, now) {

@@ -4,6 +4,9 @@ import {saveMarks} from './saveMarks.js';
 
 /** Removes the marks of each locked session's `markedStudentIds`, and returns their credits. */
 export async function discardMarks(transaction, context, sessions) {
+  if (sessions.length === 0) {
+    return;
+  }
   const sessionsById = new Map(sessions.map(session => [session.id, session]));
   const studentIds = sessions.flatMap(session => session.markedStudentIds);
   await lockStudents(transaction, studentIds);

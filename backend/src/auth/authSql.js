@@ -34,10 +34,11 @@ export function insertAccessToken(transaction, {tokenHash, userId, now}) {
   );
 }
 
-export function findTokenUser(database, tokenHash, now) {
+/** `relationshipQuery` selects one value, and can refer to the user as `u`. */
+export function findTokenUser(database, tokenHash, now, relationshipQuery) {
   return queryRow(
     database,
-    sql`SELECT u.id, u.email, u.name, t.last_used_at
+    sql`SELECT u.id, u.email, u.name, t.last_used_at, (${relationshipQuery}) AS relationship
         FROM access_tokens t JOIN users u ON u.id = t.user_id
         WHERE t.token_hash = ${tokenHash} AND u.deleted_at IS NULL
           AND t.last_used_at > ${addHours(now, -TOKEN_IDLE_LIMIT_HOURS)}`,

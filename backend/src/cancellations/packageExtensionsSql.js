@@ -17,7 +17,7 @@ export function selectExtendablePackageIds(sessionIds) {
     LEFT JOIN attendance a USING (session_id, student_id)
     JOIN credit_packages p USING (student_id)
     WHERE s.id = ANY (${sessionIds}) AND p.expires_on >= (s.starts_at AT TIME ZONE b.timezone)::date
-      AND (p.lessons_used < p.lessons_bought OR p.id = a.credit_package_id)`;
+      AND (p.has_credits OR p.id = a.credit_package_id)`;
 }
 
 /** Records the extension of each extendable package, and returns the expiry changes to save. */

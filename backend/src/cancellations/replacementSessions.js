@@ -52,6 +52,9 @@ export async function addReplacementSessions(transaction, context, originals) {
  * Returns the notes for their notice.
  */
 export async function removeReplacementSessions(transaction, context, originals) {
+  if (originals.length === 0) {
+    return new Map();
+  }
   const seriesIds = listSeriesIds(originals);
   await adjustGeneratedCounts(transaction, originals, 1);
   const surplusIds = await listSurplusSessionIds(transaction, seriesIds, context.now);

@@ -25,7 +25,7 @@ export function listCreditHistory(database, {business, today}, studentId, {limit
           UNION ALL
           SELECT id, 'PACKAGE_EXPIRED', expires_on + time '23:59:59',
             lessons_used - lessons_bought, expires_on, false
-          FROM packages WHERE expires_on < ${today} AND lessons_used < lessons_bought
+          FROM packages WHERE expires_on < ${today} AND has_credits
           UNION ALL
           SELECT a.id, a.outcome, s.starts_at AT TIME ZONE ${timezone},
             CASE WHEN a.outcome = 'EXCUSED' THEN 0 ELSE -1 END, NULL, a.is_owed

@@ -8,7 +8,7 @@ export function selectCreditBalance(studentIdColumn, today) {
       (SELECT count(*) FROM attendance WHERE student_id = ${raw(studentIdColumn)} AND is_owed)
         AS owed_lessons
     FROM credit_packages
-    WHERE student_id = ${raw(studentIdColumn)} AND lessons_used < lessons_bought
+    WHERE student_id = ${raw(studentIdColumn)} AND has_credits
       AND (expires_on IS NULL OR expires_on >= ${today})`;
 }
 
@@ -23,7 +23,7 @@ export function listPackages(database, studentIds, {withCreditsOnly = false} = {
     sql`SELECT id, student_id, lessons_bought, lessons_used, purchased_on, expires_on, invoice_id
         FROM credit_packages
         WHERE student_id = ANY (${studentIds})
-          ${withCreditsOnly ? sql`AND lessons_used < lessons_bought` : empty}
+          ${withCreditsOnly ? sql`AND has_credits` : empty}
         ORDER BY purchased_on, sequence_number`,
   );
 }

@@ -4,6 +4,12 @@ import {getLocalDate} from '@otterlane/domain/dates';
 
 import {listChargedLessons, listPackages, saveLedgerChanges} from './creditsSql.js';
 
+// Only a credit that returns to a used-up package can move a lesson that is already paid.
+function canMovePaidLessons(refunds, packages) {
+  const refundedIds = new Set(refunds.map(refund => refund.creditPackageId));
+  return packages.some(row => refundedIds.has(row.id) && row.lessonsUsed === row.lessonsBought);
+}
+
 /**
  * The only writer of `lessons_used`. Call it, holding the students' locks, after any change to
  * their marks or packages. It returns the credit of each of `reversedMarks`
@@ -11,15 +17,16 @@ import {listChargedLessons, listPackages, saveLedgerChanges} from './creditsSql.
  */
 export async function settleCredits(transaction, {business}, studentIds, reversedMarks = []) {
   const refunds = reversedMarks.filter(mark => mark.creditPackageId !== null);
-  // Without a refund, neither a used-up package nor a paid lesson can change.
-  const isChargeOnly = refunds.length === 0;
-  const storedLessons = await listChargedLessons(transaction, studentIds, {owedOnly: isChargeOnly});
-  if (isChargeOnly && storedLessons.length === 0) {
+  const hasRefunds = refunds.length > 0;
+  const storedPackages = await listPackages(transaction, studentIds, {
+    withCreditsOnly: !hasRefunds,
+  });
+  const storedLessons = await listChargedLessons(transaction, studentIds, {
+    owedOnly: !canMovePaidLessons(refunds, storedPackages),
+  });
+  if (!hasRefunds && storedLessons.length === 0) {
     return;
   }
-  const storedPackages = await listPackages(transaction, studentIds, {
-    withCreditsOnly: isChargeOnly,
-  });
 
   const packages = storedPackages.map(creditPackage => ({...creditPackage}));
   const lessons = storedLessons.map(lesson => ({

@@ -1,4 +1,4 @@
-import {join, raw, sql} from './query.js';
+import {join, sql} from './query.js';
 
 const MAX_SEARCH_WORDS = 5;
 
@@ -6,10 +6,14 @@ function createContainsPattern(word) {
   return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 }
 
-/** A condition that `lowerCaseColumn` contains each word of `search`, in any order. */
-export function matchSearchWords(lowerCaseColumn, search) {
-  const conditions = search
+/**
+ * A condition that each word of `search` matches, in any order. `matchWord(pattern)` returns the
+ * condition for one word, given a LIKE pattern for lower-case text that contains it.
+ */
+export function matchSearchWords(search, matchWord) {
+  // The subquery is evaluated once, instead of once per row.
+  const patterns = search
     .split(/\s+/, MAX_SEARCH_WORDS)
-    .map(word => sql`${raw(lowerCaseColumn)} LIKE lower(${createContainsPattern(word)})`);
-  return join(conditions, ' AND ');
+    .map(word => sql`(SELECT lower(${createContainsPattern(word)}))`);
+  return join(patterns.map(matchWord), ' AND ');
 }

@@ -22,7 +22,7 @@ export function listChildBalances(database, {user, now}) {
               0
             ) AS expiring_credits
           FROM credit_packages
-          WHERE student_id = s.id AND lessons_used < lessons_bought
+          WHERE student_id = s.id AND has_credits
             AND (expires_on IS NULL OR expires_on >= balance.earliest_expiry)
         ) totals
         WHERE l.parent_user_id = ${user.id}

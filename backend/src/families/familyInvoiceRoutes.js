@@ -3,9 +3,10 @@ import {INVOICE_STATUSES} from '@otterlane/domain/schemas/invoices';
 import {z} from 'zod';
 
 import {requireUser} from '../http/accessRules.js';
-import {buildPage, createPageQuerySchema, createPageSchema} from '../http/pagination.js';
+import {createPageQuerySchema, createPageSchema} from '../http/pagination.js';
 import {invoiceResponseSchema} from '../invoices/invoiceResponses.js';
-import {listFamilyInvoices} from './familyInvoicesSql.js';
+import {getInvoicePage} from '../invoices/invoiceViewsSql.js';
+import {matchFamilyInvoices} from './familyInvoicesSql.js';
 
 const invoiceListQuerySchema = createPageQuerySchema([instantSchema, z.int()]).extend({
   status: z.enum(INVOICE_STATUSES).exclude(['DRAFT']).optional(),
@@ -18,9 +19,7 @@ export async function registerFamilyInvoiceRoutes(app) {
       querystring: invoiceListQuerySchema,
       response: {200: createPageSchema(invoiceResponseSchema)},
     },
-    async handler({context, query}) {
-      const invoices = await listFamilyInvoices(app.databasePool, context, query);
-      return buildPage(invoices, query.limit, row => [row.sortInstant, row.sequenceNumber]);
-    },
+    handler: ({context, query}) =>
+      getInvoicePage(app.databasePool, context.now, matchFamilyInvoices(context, query), query),
   });
 }

@@ -1,16 +1,12 @@
 import {empty, sql} from '../database/query.js';
-import {queryInvoiceViews} from '../invoices/invoiceViewsSql.js';
 
-/** Lists the issued invoices of the user's linked children at every school, newest first. */
-export function listFamilyInvoices(database, {user, now}, {status, limit, cursor}) {
-  return queryInvoiceViews(
-    database,
-    now,
-    sql`WHERE i.student_id IN (SELECT student_id FROM parent_links WHERE parent_user_id = ${user.id})
-          AND i.status <> 'DRAFT' AND b.closed_at IS NULL
-          ${status ? sql`AND i.status = ${status}` : empty}
-          ${cursor ? sql`AND (i.sort_instant, i.sequence_number) < (${cursor[0]}, ${cursor[1]})` : empty}
-        ORDER BY i.sort_instant DESC, i.sequence_number DESC
-        LIMIT ${limit + 1}`,
-  );
+/** A condition that the invoice `i` was issued for one of the user's children, at any school. */
+export function matchFamilyInvoices({user}, {status}) {
+  return sql`i.status <> 'DRAFT' ${status ? sql`AND i.status = ${status}` : empty}
+    AND i.student_id IN (
+      SELECT s.id FROM parent_links l
+      JOIN students s ON s.id = l.student_id
+      JOIN businesses b ON b.id = s.business_id AND b.closed_at IS NULL
+      WHERE l.parent_user_id = ${user.id}
+    )`;
 }

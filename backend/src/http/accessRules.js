@@ -3,7 +3,7 @@ import {hasPermission} from '@otterlane/domain/permissions';
 import {idSchema} from '@otterlane/domain/schemas/common';
 
 import {authenticateRequest} from '../auth/authenticateRequest.js';
-import {queryRow, raw, sql} from '../database/query.js';
+import {raw, sql} from '../database/query.js';
 import {ApiError, createFieldError, createForbiddenError, createNotFoundError} from './ApiError.js';
 
 export function allowAnyone() {
@@ -11,36 +11,31 @@ export function allowAnyone() {
 }
 
 export async function requireUser(request, now) {
-  return {user: await authenticateRequest(request, now)};
+  const {user} = await authenticateRequest(request, now);
+  return {user};
 }
 
-function parseRecordId(request, parameterName) {
-  const result = idSchema.safeParse(request.params[parameterName]);
-  if (!result.success) {
-    throw createFieldError('INVALID_INPUT', parameterName, 'expected a UUID');
-  }
-  request.params[parameterName] = result.data;
-  return result.data;
-}
-
-function findRelationship(database, recordType, recordId, userId) {
+/** Selects how the user `u` relates to a record, or no row if no open business has the record. */
+function selectRelationship(recordType, recordId) {
   const {source, businessId = 'business_id', studentId = 'NULL', coachId = 'NULL'} = recordType;
-  return queryRow(
-    database,
-    sql`SELECT b.id, b.name, b.timezone, record.coach_id,
-          m.id AS membership_id, m.role, m.status, m.permissions,
-          EXISTS (
-            SELECT FROM parent_links
-            WHERE parent_user_id = ${userId} AND student_id = record.student_id
-          ) AS is_parent
-        FROM (
-          SELECT ${raw(businessId)} AS business_id, ${raw(studentId)}::uuid AS student_id,
-            ${raw(coachId)}::uuid AS coach_id
-          FROM ${raw(source)} source WHERE id = ${recordId}
-        ) record
-        JOIN businesses b ON b.id = record.business_id AND b.closed_at IS NULL
-        LEFT JOIN memberships m ON m.business_id = b.id AND m.user_id = ${userId}`,
-  );
+  return sql`
+    SELECT json_build_object(
+      'business', json_build_object('id', b.id, 'name', b.name, 'timezone', b.timezone),
+      'coachId', record.coach_id,
+      'membership', (
+        SELECT json_build_object('id', id, 'role', role, 'status', status, 'permissions', permissions)
+        FROM memberships WHERE business_id = b.id AND user_id = u.id
+      ),
+      'isParent', EXISTS (
+        SELECT FROM parent_links WHERE parent_user_id = u.id AND student_id = record.student_id
+      )
+    )
+    FROM (
+      SELECT ${raw(businessId)} AS business_id, ${raw(studentId)}::uuid AS student_id,
+        ${raw(coachId)}::uuid AS coach_id
+      FROM ${raw(source)} source WHERE id = ${recordId}
+    ) record
+    JOIN businesses b ON b.id = record.business_id AND b.closed_at IS NULL`;
 }
 
 function isStaffAllowed(membership, permission, coachId) {
@@ -62,31 +57,34 @@ function isStaffAllowed(membership, permission, coachId) {
  * - `coachId`: the only coach who can reach the record without `manageSchedule`
  */
 export function createPermissionRule(recordType) {
+  const {parameterName} = recordType;
   return (permission, {allowParent = false} = {}) =>
     async function checkAccess(request, now) {
-      const user = await authenticateRequest(request, now);
-      const recordId = parseRecordId(request, recordType.parameterName);
-      const {databasePool} = request.server;
-      const row = await findRelationship(databasePool, recordType, recordId, user.id);
-      if (!row?.membershipId && !row?.isParent) {
-        throw createNotFoundError(recordType.parameterName, recordId);
+      const {data: recordId} = idSchema.safeParse(request.params[parameterName]);
+      const relationshipQuery = selectRelationship(recordType, recordId);
+      const {user, relationship} = await authenticateRequest(request, now, relationshipQuery);
+      if (!recordId) {
+        throw createFieldError('INVALID_INPUT', parameterName, 'expected a UUID');
       }
+      if (!relationship?.membership && !relationship?.isParent) {
+        throw createNotFoundError(parameterName, recordId);
+      }
+      request.params[parameterName] = recordId;
 
-      const {id, name, timezone, membershipId, role, status, permissions} = row;
-      const context = {user, business: {id, name, timezone}, today: getLocalDate(now, timezone)};
-      const membership = membershipId && {id: membershipId, role, status, permissions};
-      if (permission && isStaffAllowed(membership, permission, row.coachId)) {
+      const {business, membership, coachId, isParent} = relationship;
+      const context = {user, business, today: getLocalDate(now, business.timezone)};
+      if (permission && isStaffAllowed(membership, permission, coachId)) {
         return {...context, membership};
       }
-      if (allowParent && row.isParent) {
-        return {...context, isParent: true};
+      if (allowParent && isParent) {
+        return {...context, isParent};
       }
-      if (status === 'DEACTIVATED') {
-        const message = `membership ${membershipId} is deactivated`;
+      if (membership?.status === 'DEACTIVATED') {
+        const message = `membership ${membership.id} is deactivated`;
         throw new ApiError(403, 'MEMBERSHIP_DEACTIVATED', message);
       }
       const requirement = permission ?? 'a parent link';
-      throw createForbiddenError(`${recordType.parameterName} ${recordId} requires ${requirement}`);
+      throw createForbiddenError(`${parameterName} ${recordId} requires ${requirement}`);
     };
 }
 

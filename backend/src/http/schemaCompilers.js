@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import {ApiError} from './ApiError.js';
 
 const MAX_REPORTED_ISSUES = 20;
@@ -27,5 +29,6 @@ export function compileValidator({schema, httpPart}) {
 
 /** Parsing drops every field that the response schema does not list. */
 export function compileSerializer({schema}) {
-  return response => JSON.stringify(schema.parse(response));
+  const compiledSchema = z.compile(schema);
+  return response => JSON.stringify(compiledSchema.parse(response));
 }

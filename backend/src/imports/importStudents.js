@@ -1,9 +1,23 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate} from 'node:timers/promises';
 
 import {addPackages} from '../credits/addPackages.js';
 import {insertImportedStudents, listStudentIdentities, lockImports} from './importsSql.js';
 import {readStudentCsv} from './readStudentCsv.js';
 import {validateStudentRecord} from './validateStudentRecord.js';
+
+const VALIDATION_BATCH_SIZE = 500;
+
+/** Other requests run between the batches. */
+async function validateRecords(records, today) {
+  const rows = [];
+  for (let index = 0; index < records.length; index += VALIDATION_BATCH_SIZE) {
+    const batch = records.slice(index, index + VALIDATION_BATCH_SIZE);
+    rows.push(...batch.map(record => validateStudentRecord(record, today)));
+    await setImmediate();
+  }
+  return rows;
+}
 
 function getIdentityKey({name, parentEmail}) {
   return `${parentEmail ?? ''} ${name.normalize().toLowerCase()}`;
@@ -39,7 +53,7 @@ async function saveRows(transaction, context, rows) {
 /** A file with any error creates nothing. `dryRun` gives the same response and saves nothing. */
 export async function importStudents(transaction, context, csvText, {dryRun}) {
   const {records, ignoredColumns} = readStudentCsv(csvText);
-  const validatedRows = records.map(record => validateStudentRecord(record, context.today));
+  const validatedRows = await validateRecords(records, context.today);
 
   await lockImports(transaction, context.business.id);
   const existingStudents = await listStudentIdentities(transaction, context.business.id);

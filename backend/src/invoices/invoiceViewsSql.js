@@ -3,6 +3,8 @@ import {calculateIncludedGstCents, GST_RATE_PERCENT} from '@otterlane/domain/inv
 
 import {matchSearchWords} from '../database/matchSearchWords.js';
 import {empty, queryRow, queryRows, sql} from '../database/query.js';
+import {buildPage} from '../http/pagination.js';
+import {matchStudentName} from '../students/studentsSql.js';
 
 // What an invoice of the business `b` would record if it were sent now.
 export const CURRENT_ISSUER = sql`jsonb_build_object(
@@ -20,7 +22,7 @@ const IS_REISSUABLE = sql`i.status = 'SENT' AND ${HAS_OLD_PAYEE}`;
  * Returns invoices with every field of invoiceResponseSchema. `clauses` follows the FROM clause,
  * and can refer to the invoice `i`, its student `s` and its business `b`.
  */
-export async function queryInvoiceViews(database, now, clauses) {
+async function queryInvoiceViews(database, now, clauses) {
   const rows = await queryRows(
     database,
     sql`SELECT i.id, i.business_id, i.student_id, i.number, i.replaces_number, i.status, i.items,
@@ -58,20 +60,38 @@ function createStatusCondition(status, today) {
     : sql`i.status = ${status}`;
 }
 
-export function listInvoiceViews(database, {business, now, today}, query) {
-  const {status, studentId, search, limit, cursor} = query;
-  const searchText = `concat_ws(' ', s.sort_name, lower(i.number), lower(i.discount_label))`;
-  return queryInvoiceViews(
+function createSearchCondition(search, businessId) {
+  return matchSearchWords(
+    search,
+    pattern => sql`(i.search_text LIKE ${pattern} OR i.student_id IN (
+      SELECT id FROM students WHERE business_id = ${businessId} AND ${matchStudentName(pattern)}
+    ))`,
+  );
+}
+
+/** Returns one page of the invoices `i` that match `condition`, newest first. */
+export async function getInvoicePage(database, now, condition, {limit, cursor}) {
+  const newestFirst = sql`ORDER BY i.sort_instant DESC, i.sequence_number DESC`;
+  // The inner query can read the index alone, so a search fetches only the rows that match.
+  const invoices = await queryInvoiceViews(
     database,
     now,
-    sql`WHERE i.business_id = ${business.id}
-          ${status ? sql`AND ${createStatusCondition(status, today)}` : empty}
-          ${studentId ? sql`AND i.student_id = ${studentId}` : empty}
-          ${search ? sql`AND ${matchSearchWords(searchText, search)}` : empty}
-          ${cursor ? sql`AND (i.sort_instant, i.sequence_number) < (${cursor[0]}, ${cursor[1]})` : empty}
-        ORDER BY i.sort_instant DESC, i.sequence_number DESC
-        LIMIT ${limit + 1}`,
+    sql`WHERE i.id = ANY (ARRAY(
+          SELECT i.id FROM invoices i
+          WHERE ${condition}
+            ${cursor ? sql`AND (i.sort_instant, i.sequence_number) < (${cursor[0]}, ${cursor[1]})` : empty}
+          ${newestFirst} LIMIT ${limit + 1}
+        ))
+        ${newestFirst}`,
   );
+  return buildPage(invoices, limit, invoice => [invoice.sortInstant, invoice.sequenceNumber]);
+}
+
+export function matchBusinessInvoices({business, today}, {status, studentId, search}) {
+  return sql`i.business_id = ${business.id}
+    ${status ? sql`AND ${createStatusCondition(status, today)}` : empty}
+    ${studentId ? sql`AND i.student_id = ${studentId}` : empty}
+    ${search ? sql`AND ${createSearchCondition(search, business.id)}` : empty}`;
 }
 
 export function listReissuableInvoices(database, {business, now}) {

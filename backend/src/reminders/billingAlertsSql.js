@@ -9,7 +9,8 @@ const EXPIRY_ALERT_DAYS = 7;
 
 /**
  * The key is the newest package, so the alert repeats only after another purchase. Packages of one
- * lesson do not count, because an alert would follow each of them.
+ * lesson do not count, because an alert would follow each of them. A package that only settled owed
+ * lessons gives no alert either, because the family has just bought it.
  */
 export function selectLastCredits({business, today}) {
   return sql`
@@ -18,11 +19,14 @@ export function selectLastCredits({business, today}) {
     FROM students s,
       LATERAL (${selectCreditBalance('s.id', today)}) balance,
       LATERAL (
-        SELECT id FROM credit_packages WHERE student_id = s.id AND lessons_bought > 1
+        SELECT id, created_at FROM credit_packages WHERE student_id = s.id AND lessons_bought > 1
         ORDER BY sequence_number DESC LIMIT 1
       ) newest
     WHERE s.business_id = ${business.id} AND NOT s.archived
-      AND balance.remaining_credits = 1`;
+      AND balance.remaining_credits = 1 AND EXISTS (
+        SELECT FROM attendance
+        WHERE student_id = s.id AND outcome <> 'EXCUSED' AND recorded_at >= newest.created_at
+      )`;
 }
 
 /** The key is the expiry date, so an extended package gets an alert before its new date too. */
@@ -31,7 +35,7 @@ export function selectExpiringCredits({business, today}) {
     SELECT s.id AS student_id, s.name AS student_name, p.expires_on::text AS deduplication_key,
       p.expires_on, sum(p.lessons_bought - p.lessons_used) AS credit_count
     FROM students s JOIN credit_packages p ON p.student_id = s.id
-    WHERE s.business_id = ${business.id} AND NOT s.archived AND p.lessons_used < p.lessons_bought
+    WHERE s.business_id = ${business.id} AND NOT s.archived AND p.has_credits
       AND p.expires_on BETWEEN ${today} AND ${addDays(today, EXPIRY_ALERT_DAYS)}
     GROUP BY s.id, p.expires_on`;
 }

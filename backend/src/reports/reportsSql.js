@@ -24,7 +24,7 @@ export function findWeekFigures(database, {business, now}, weekStart, expiringFr
           coalesce(report.expiring_credits, (
             SELECT sum(p.lessons_bought - p.lessons_used)
             FROM credit_packages p JOIN students s ON s.id = p.student_id
-            WHERE s.business_id = ${business.id} AND NOT s.archived AND p.expires_on
+            WHERE s.business_id = ${business.id} AND NOT s.archived AND p.has_credits AND p.expires_on
               BETWEEN ${expiringFrom} AND ${addDays(expiringFrom, EXPIRING_WINDOW_DAYS)}
           ), 0) AS expiring_credits
         FROM (SELECT array_agg(id) AS ids FROM week_sessions WHERE status <> 'CANCELLED') active_sessions

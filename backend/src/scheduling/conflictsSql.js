@@ -24,15 +24,20 @@ export function listConflicts(database, {business}, sessions) {
             id uuid, starts_at timestamptz, ends_at timestamptz, coach_membership_id uuid,
             student_ids uuid[]
           )
-        ), overlap AS (
+        ), -- Materialised, so that the students' sessions are read once instead of once per slot.
+        booking AS MATERIALIZED (
+          SELECT r.student_id, s.id, s.coach_membership_id, s.starts_at, s.ends_at, s.cancelled_at
+          FROM session_students r JOIN sessions s ON s.id = r.session_id
+          WHERE r.student_id = ANY (ARRAY(SELECT unnest(student_ids) FROM slot))
+            AND s.ends_at > (SELECT min(starts_at) FROM slot)
+        ),
+        overlap AS (
           SELECT 'COACH' AS type, slot.starts_at, other.id AS session_id
           FROM slot JOIN sessions other USING (coach_membership_id)
           WHERE ${matchOverlappingSession('slot')}
           UNION
           SELECT 'STUDENT', slot.starts_at, other.id
-          FROM slot
-          JOIN session_students r ON r.student_id = ANY (slot.student_ids)
-          JOIN sessions other ON other.id = r.session_id
+          FROM slot JOIN booking other ON other.student_id = ANY (slot.student_ids)
           WHERE other.coach_membership_id <> slot.coach_membership_id
             AND ${matchOverlappingSession('slot')}
           UNION

@@ -6,7 +6,7 @@ import {formatList} from '@otterlane/domain/textFormats';
 import {listParentRecipients} from '../notifications/recipientsSql.js';
 import {sendNotices} from '../notifications/sendNotices.js';
 import {listStudentsById} from '../students/studentsSql.js';
-import {listCoaches} from '../team/coachesSql.js';
+import {listCoachesById} from '../team/coachesSql.js';
 import {describeSessionChanges} from './describeSessionChanges.js';
 
 const MAX_NAMED_STUDENTS = 3;
@@ -47,12 +47,12 @@ function createCoachSubject(coach, changes, timezone) {
     : {date: getLocalDate(sessions[0].startsAt, timezone)};
 }
 
-function isCoachAffected(coach, {before, after}) {
-  return [before.coachMembershipId, after.coachMembershipId].includes(coach.id);
+function listAffectedCoachIds({before, after}) {
+  return [before.coachMembershipId, after.coachMembershipId];
 }
 
 function createCoachDigest(coach, allChanges, allStudents, timezone) {
-  const changes = allChanges.filter(change => isCoachAffected(coach, change));
+  const changes = allChanges.filter(change => listAffectedCoachIds(change).includes(coach.id));
   const studentIds = new Set(changes.flatMap(change => change.after.studentIds));
   return {
     recipient: {email: coach.email, userId: coach.userId, audience: 'STAFF'},
@@ -90,13 +90,13 @@ export async function notifySessionChanges(
   const studentIds = [...changesByStudent.keys()];
   const parents = isStaffOnly ? [] : await listParentRecipients(transaction, studentIds);
   const students = await listStudentsById(transaction, business.id, studentIds);
-  const coaches = await listCoaches(transaction, business.id);
+  const coaches = await listCoachesById(transaction, changes.flatMap(listAffectedCoachIds));
   const coachNames = new Map(coaches.map(coach => [coach.id, coach.name]));
 
   const parentDigests = parents.map(parent => createParentDigest(parent, changesByStudent));
   const coachDigests = coaches
     .filter(coach => coach.status === 'ACTIVE' && coach.id !== membership?.id)
-    .filter(coach => changes.some(change => isCoachAffected(coach, change)))
+
     .map(coach => createCoachDigest(coach, changes, students, business.timezone));
 
   const notices = mergeDigests([...parentDigests, ...coachDigests]).map(digest => ({

@@ -1,6 +1,6 @@
 import {clearMovedAbsences} from '../families/clearMovedAbsences.js';
 import {deleteQueuedReminderEmails} from '../notifications/deliverySql.js';
-import {listCoaches} from '../team/coachesSql.js';
+import {findOwner, listCoachesById} from '../team/coachesSql.js';
 import {assignRegularCoach} from './coachAssignment.js';
 import {notifySessionChanges} from './notifySessionChanges.js';
 import {updateSessionRecords} from './sessionRecordsSql.js';
@@ -8,9 +8,13 @@ import {updateSessionRecords} from './sessionRecordsSql.js';
 // Deactivation leaves a coach's past sessions with them. One that is later restored or moved needs
 // a coach who can teach it, and gets the Owner.
 async function replaceDeactivatedCoaches(database, {business}, changes) {
-  const coaches = await listCoaches(database, business.id);
-  const owner = coaches.find(coach => coach.role === 'OWNER');
+  const coachIds = changes.map(change => change.after.coachMembershipId);
+  const coaches = await listCoachesById(database, coachIds);
   const deactivatedIds = coaches.filter(({status}) => status === 'DEACTIVATED').map(({id}) => id);
+  if (deactivatedIds.length === 0) {
+    return changes;
+  }
+  const owner = await findOwner(database, business.id);
   return changes.map(change =>
     !change.after.cancelledAt && deactivatedIds.includes(change.after.coachMembershipId)
       ? {...change, after: assignRegularCoach(change.after, owner.id)}

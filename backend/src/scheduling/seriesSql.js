@@ -1,4 +1,4 @@
-import {empty, executeStatement, queryRow, queryRows, sql} from '../database/query.js';
+import {empty, executeStatement, queryColumn, queryRow, queryRows, sql} from '../database/query.js';
 
 export function findSeries(database, seriesId) {
   return queryRow(database, sql`SELECT * FROM series WHERE id = ${seriesId}`);
@@ -49,13 +49,12 @@ export function removeStudentFromSeries(transaction, {businessId, seriesId, stud
   );
 }
 
-export async function listPatternDates(database, seriesId, excludedSessionIds) {
-  const rows = await queryRows(
+export function listPatternDates(database, seriesId, excludedSessionIds) {
+  return queryColumn(
     database,
     sql`SELECT pattern_date FROM sessions
         WHERE series_id = ${seriesId} AND id <> ALL (${excludedSessionIds})`,
   );
-  return rows.map(row => row.patternDate);
 }
 
 export function listClosures(database, businessId) {

@@ -156,7 +156,8 @@ export function countSessionsByDay(database, context, query) {
             AND ${matchDateRange(context, query)} AND s.cancelled_at IS NULL
           GROUP BY 1, 2
         ) counts
-        JOIN memberships coach ON coach.id = counts.coach_membership_id
+        JOIN memberships coach
+          ON coach.business_id = ${context.business.id} AND coach.id = counts.coach_membership_id
         GROUP BY date ORDER BY date`,
   );
 }

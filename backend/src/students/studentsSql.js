@@ -11,27 +11,40 @@ function selectStudents(today) {
              FROM students s CROSS JOIN LATERAL (${selectCreditBalance('s.id', today)}) balance`;
 }
 
+export function matchStudentName(pattern) {
+  return sql`sort_name LIKE ${pattern}`;
+}
+
 function createFilterCondition(filter, today) {
-  const conditions = {
-    ACTIVE: sql`NOT s.archived`,
-    LOW: sql`NOT s.archived AND balance.remaining_credits <= ${LOW_CREDIT_THRESHOLD}`,
-    EXPIRING: sql`NOT s.archived
-      AND balance.earliest_expiry <= ${addDays(today, EXPIRING_WINDOW_DAYS)}`,
-    OWING: sql`NOT s.archived AND s.id IN (SELECT student_id FROM attendance WHERE is_owed)`,
-    ARCHIVED: sql`s.archived`,
-  };
-  return conditions[filter];
+  const matchBalance = condition =>
+    sql`NOT s.archived AND (SELECT ${condition} FROM (${selectCreditBalance('s.id', today)}) balance)`;
+  switch (filter) {
+    case 'LOW':
+      return matchBalance(sql`remaining_credits <= ${LOW_CREDIT_THRESHOLD}`);
+    case 'EXPIRING':
+      return matchBalance(sql`earliest_expiry <= ${addDays(today, EXPIRING_WINDOW_DAYS)}`);
+    case 'OWING':
+      return sql`NOT s.archived AND s.id IN (SELECT student_id FROM attendance WHERE is_owed)`;
+    case 'ARCHIVED':
+      return sql`s.archived`;
+    default:
+      return sql`NOT s.archived`;
+  }
 }
 
 export function listStudents(database, {business, today}, {filter, search, limit, cursor}) {
+  // The inner query reads names from the index alone, so a search fetches only the rows that match.
   return queryRows(
     database,
     sql`${selectStudents(today)}
-        WHERE s.business_id = ${business.id} AND ${createFilterCondition(filter, today)}
-          ${search ? sql`AND ${matchSearchWords('s.sort_name', search)}` : empty}
-          ${cursor ? sql`AND (s.sort_name, s.id) > (${cursor[0]}, ${cursor[1]})` : empty}
-        ORDER BY s.sort_name, s.id
-        LIMIT ${limit + 1}`,
+        WHERE s.id = ANY (ARRAY(
+          SELECT s.id FROM students s
+          WHERE s.business_id = ${business.id} AND ${createFilterCondition(filter, today)}
+            ${search ? sql`AND ${matchSearchWords(search, matchStudentName)}` : empty}
+            ${cursor ? sql`AND (s.sort_name, s.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+          ORDER BY s.sort_name, s.id LIMIT ${limit + 1}
+        ))
+        ORDER BY s.sort_name, s.id`,
   );
 }
 

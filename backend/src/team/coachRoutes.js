@@ -12,7 +12,7 @@ import {
   createPageSchema,
 } from '../http/pagination.js';
 import {runIdempotentTransaction} from '../http/runIdempotentTransaction.js';
-import {listCoaches, listCoachWorkloads} from './coachesSql.js';
+import {listActiveCoachNames, listCoachWorkloads} from './coachesSql.js';
 import {inviteCoach} from './inviteCoach.js';
 import {leaveBusiness} from './leaveBusiness.js';
 import {listTeamMembers} from './membershipsSql.js';
@@ -33,10 +33,8 @@ export async function registerCoachRoutes(app) {
   app.get('/businesses/:businessId/coaches', {
     config: {access: requireBusinessPermission('manageSchedule')},
     schema: {response: {200: createPageSchema(coachNameSchema)}},
-    handler: async ({params}) => {
-      const coaches = await listCoaches(app.databasePool, params.businessId);
-      return buildSinglePage(coaches.filter(coach => coach.status === 'ACTIVE'));
-    },
+    handler: async ({params}) =>
+      buildSinglePage(await listActiveCoachNames(app.databasePool, params.businessId)),
   });
 
   app.get('/businesses/:businessId/coach-workloads', {

@@ -1,3 +1,5 @@
+import {listUniqueValues} from '@otterlane/domain/collections';
+
 import {queryRow, queryRows, sql} from '../database/query.js';
 import {
   HAS_COACH_CONFLICT,
@@ -19,10 +21,19 @@ export function findOwner(database, businessId) {
   );
 }
 
-export function listCoaches(database, businessId) {
+export function listActiveCoachNames(database, businessId) {
   return queryRows(
     database,
-    sql`SELECT * FROM coaches WHERE business_id = ${businessId} ORDER BY lower(name), id`,
+    sql`SELECT id, name, color_index FROM coaches
+        WHERE business_id = ${businessId} AND status = 'ACTIVE' ORDER BY lower(name), id`,
+  );
+}
+
+export function listCoachesById(database, membershipIds) {
+  return queryRows(
+    database,
+    sql`SELECT * FROM coaches WHERE id = ANY (${listUniqueValues(membershipIds)})
+        ORDER BY lower(name), id`,
   );
 }
 

@@ -24,7 +24,7 @@ export function listTeamMembers(database, context, {search, limit, cursor}) {
   return queryRows(
     database,
     sql`SELECT * FROM (${selectTeamMembers(context)}) member
-        WHERE ${matchSearchWords(`sort_name || ' ' || email`, search)} ${cursorCondition ?? empty}
+        WHERE ${matchSearchWords(search, pattern => sql`sort_name || ' ' || email LIKE ${pattern}`)} ${cursorCondition ?? empty}
         ORDER BY status_rank, sort_name, id
         LIMIT ${limit + 1}`,
   );

@@ -57,7 +57,7 @@ for (const serverTimezone of ['Asia/Singapore', 'UTC']) {
   });
 }
 
-for (const search of ['koh', '0002', 'sibling']) {
+for (const search of ['koh', '0002', 'sibling', 'INV koh']) {
   test(`finds an invoice by "${search}"`, async () => {
     await createSentInvoice(school, student);
     await createSentInvoice(

@@ -75,6 +75,16 @@ test('the last credit of the next package gives another alert', async () => {
   assert.equal(await countAlerts('LOW_CREDITS'), 2);
 });
 
+test('a package that owed lessons reduce to one credit gives no alert', async () => {
+  await attendSession();
+  server.clock.setInstant('2027-03-01T18:00:00+08:00');
+  await createPackage(school, student, {lessonsBought: 2});
+
+  await runAlertJob('2027-03-02');
+
+  assert.equal(await countAlerts('LOW_CREDITS'), 0);
+});
+
 test('buying a single lesson gives no alert', async () => {
   await createPackage(school, student, {lessonsBought: 1});
 

@@ -29,8 +29,14 @@ function parseDateCell(text) {
     .replace(/([a-z]{3})[a-z]+/i, '$1')
     .replace(/[-/.,\s]+/g, ' ')
     .replace(/\b0(?=\d\b)/g, '');
-  const date = moment.utc(normalizedText, DATE_FORMATS, true);
-  return date.isValid() ? date.format('YYYY-MM-DD') : text;
+  // Given a list of formats, moment tries every one of them, even after a match.
+  for (const format of DATE_FORMATS) {
+    const date = moment.utc(normalizedText, format, true);
+    if (date.isValid()) {
+      return date.format('YYYY-MM-DD');
+    }
+  }
+  return text;
 }
 
 /** Returns the integer in `4`, `4.00` or `4,0`, or else `text` itself. */
