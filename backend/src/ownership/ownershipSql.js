@@ -1,4 +1,4 @@
-import {executeStatement, queryRow, queryRows, sql} from '../database/query.js';
+import {executeStatement, queryColumn, queryRow, sql} from '../database/query.js';
 
 /** Serialises the transfers and the closing of one business. */
 export function lockBusiness(transaction, businessId) {
@@ -25,10 +25,9 @@ export function clearTransferOffer(transaction, businessId) {
   );
 }
 
-export async function listActiveStudentIds(database, businessId) {
-  const rows = await queryRows(
+export function listActiveStudentIds(database, businessId) {
+  return queryColumn(
     database,
     sql`SELECT id FROM students WHERE business_id = ${businessId} AND NOT archived`,
   );
-  return rows.map(row => row.id);
 }
