@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {canChangeAbsence, isUpcoming} from '../../src/family/bookings';
+import {canChangeAbsence} from '../../src/family/bookings';
+import {isUpcoming} from '../../src/sessionState';
 import {createStylesHook, getTint, useAppTheme} from '../../src/theme';
 import {AppText} from '../AppText';
 import {Button} from '../Button';

@@ -8,6 +8,7 @@ import {usePagedQuery} from '../../src/hooks/useApiQuery';
 import {useSessionsWithQueuedMarks} from '../../src/hooks/useQueuedMarks';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {joinStudentNames} from '../../src/i18n/describeSession';
+import {needsMarks} from '../../src/sessionState';
 import {DetailItem} from '../DetailGroup';
 import {PreviewGroup} from '../PreviewGroup';
 
@@ -18,9 +19,7 @@ export function NeedsMarkingGroup({coachMembershipId}) {
   const {business, today} = useWorkspace();
   const sessionsQuery = usePagedQuery(getUnmarkedSessionsQuery(business.id, {coachMembershipId}));
   const sessions = useSessionsWithQueuedMarks(sessionsQuery.data).filter(
-    ({status, startsAt}) =>
-      ['SCHEDULED', 'RESCHEDULED'].includes(status) &&
-      getLocalDate(startsAt, business.timezone) < today,
+    session => needsMarks(session) && getLocalDate(session.startsAt, business.timezone) < today,
   );
   if (sessions.length === 0) {
     return null;

@@ -9,11 +9,11 @@ import {useSchemaForm} from '../../src/hooks/useSchemaForm';
 import {useShareText} from '../../src/hooks/useShareText';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {composeCancelledLessonMessage} from '../../src/i18n/parentMessages';
+import {hasMarks} from '../../src/sessionState';
 import {Callout} from '../Callout';
 import {SubmitButton} from '../form/SubmitButton';
 import {SheetBody} from '../sheets/SheetBody';
 import {CancelReasonField} from './CancelReasonField';
-import {hasMarks} from './hasMarks';
 import {ScopeField} from './LessonFields';
 
 export function CancelLessonSheet({session, onClose}) {

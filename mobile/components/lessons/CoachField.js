@@ -1,8 +1,10 @@
 import {formatInstant} from '@otterlane/domain/dateFormats';
 import {createInstant} from '@otterlane/domain/dates';
 import {coachAvailabilitySchema} from '@otterlane/domain/schemas/assignment';
+import {useMutation} from '@tanstack/react-query';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {getPlanAvailabilityQuery} from '../../src/api/assignment';
 import {getCoachesQuery} from '../../src/api/team';
@@ -14,10 +16,11 @@ import {SelectBox} from '../form/SelectBox';
 import {CoachPickerSheet} from '../team/CoachPicker';
 
 /**
- * Picks a coach by their availability for `plannedSessions`, which come from the form's preview.
- * Without them, it uses the form's start. `session` is the stored session that the form moves.
+ * Picks a coach by their availability for the sessions of `getPreviewQuery(input)`, where `input` is
+ * the output of the form's `schema`. Without a preview, it uses the form's start. `session` is the
+ * stored session that the form moves.
  */
-export function CoachField({session, plannedSessions}) {
+export function CoachField({session, schema, getPreviewQuery}) {
   const {t} = useTranslation('lessons');
   const {business} = useWorkspace();
   const form = useFormContext();
@@ -25,7 +28,15 @@ export function CoachField({session, plannedSessions}) {
   const coaches = useApiQuery(getCoachesQuery(business.id)).data?.items ?? [];
   const label = t('fields.coach');
 
-  function parseAvailabilityInput() {
+  // The preview on screen lags behind the form, so the picker requests its own.
+  const previewRequest = useMutation({
+    mutationFn: async () => {
+      const input = schema.safeParse(form.getValues()).data;
+      return input && getPreviewQuery(input).queryFn();
+    },
+  });
+
+  function parseAvailabilityInput(plannedSessions) {
     const {startDate, startTime, durationMin, location, studentIds} = form.getValues();
     const firstSession = {
       id: session?.id,
@@ -39,8 +50,8 @@ export function CoachField({session, plannedSessions}) {
     }).data;
   }
 
-  async function chooseCoach() {
-    const input = parseAvailabilityInput();
+  async function chooseCoach(preview) {
+    const input = parseAvailabilityInput(preview?.sessions);
     if (!input) {
       form.trigger(undefined, {shouldFocus: true});
       return;
@@ -60,6 +71,7 @@ export function CoachField({session, plannedSessions}) {
     }
   }
 
+  const spinner = <ActivityIndicator aria-label={t('loading')} style={styles.spinner} />;
   return (
     <FieldFrame label={label} error={fieldState.error}>
       <SelectBox
@@ -68,8 +80,11 @@ export function CoachField({session, plannedSessions}) {
         text={coaches.find(coach => coach.id === field.value)?.name}
         placeholder={t('choose')}
         hasError={fieldState.invalid}
-        onPress={chooseCoach}
+        trailing={previewRequest.isPending ? spinner : undefined}
+        onPress={() => previewRequest.mutate(undefined, {onSettled: chooseCoach})}
       />
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({spinner: {marginRight: 10}});

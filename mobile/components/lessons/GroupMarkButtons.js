@@ -2,21 +2,24 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {hasMarks, needsMarks} from '../../src/sessionState';
 import {createStylesHook} from '../../src/theme';
 import {Button} from '../Button';
 import {ButtonRow} from '../ButtonRow';
 
-/** Marks every unmarked student, except one whose parent reported an absence. */
+/** Marks the unmarked students who are expected, or once none is left, those reported absent. */
 export function GroupMarkButtons({session, markStudents, onCancel}) {
   const {t} = useTranslation('lessons');
   const styles = useStyles();
   const {hasPermission} = useWorkspace();
-  const students = session.students.filter(
-    student => student.outcome === null && !student.isAbsenceReported,
-  );
-  const canMark = hasPermission('markAttendance') && students.length > 0;
-  const canCancel = hasPermission('manageSchedule') && onCancel !== undefined;
-  if (['CANCELLED', 'COMPLETED'].includes(session.status) || (!canMark && !canCancel)) {
+  const unmarkedStudents = session.students.filter(student => student.outcome === null);
+  const expectedStudents = unmarkedStudents.filter(student => !student.isAbsenceReported);
+  const hasExpectedStudents = expectedStudents.length > 0;
+  const students = hasExpectedStudents ? expectedStudents : unmarkedStudents;
+  const defaultOutcome = hasExpectedStudents ? 'ATTENDED' : 'EXCUSED';
+  const canMark = hasPermission('markAttendance');
+  const canCancel = hasPermission('manageSchedule') && onCancel !== undefined && !hasMarks(session);
+  if (!needsMarks(session) || (!canMark && !canCancel)) {
     return null;
   }
   return (
@@ -24,10 +27,10 @@ export function GroupMarkButtons({session, markStudents, onCancel}) {
       <ButtonRow>
         {canMark && (
           <Button
-            label={t('outcome.ATTENDED')}
+            label={t(`outcome.${defaultOutcome}`)}
             isCompact
             style={styles.button}
-            onPress={() => markStudents(students, 'ATTENDED')}
+            onPress={() => markStudents(students, defaultOutcome)}
           />
         )}
         {canMark && (

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {restoreSession} from '../../src/api/sessions';
 import {useSave} from '../../src/hooks/useSave';
+import {hasMarks} from '../../src/sessionState';
 import {openSheet} from '../../src/stores/sheetStore';
 import {ShareLessonChangeItem} from '../cancellations/ShareLessonChangeItem';
 import {DetailGroup, DetailItem} from '../DetailGroup';
 import {CancelLessonSheet} from './CancelLessonSheet';
-import {hasMarks} from './hasMarks';
 
 export function LessonActions({session}) {
   const {t} = useTranslation('lessons');

@@ -27,7 +27,7 @@ function ConflictText({coach: {firstConflict, conflictDates}, isExpanded}) {
   const {type, date, startsAt, location, studentNames} = firstConflict;
   const otherDays = conflictDates.slice(1).map(otherDate => formatDateAs(otherDate, 'D MMM'));
   const otherDaysText = isExpanded
-    ? t('lessons:conflict.otherDays', {days: formatList(otherDays)})
+    ? t('availability.otherDays', {days: formatList(otherDays)})
     : t('availability.otherDates', {count: otherDays.length});
   return (
     <AppText variant="detail" tone="secondaryText">

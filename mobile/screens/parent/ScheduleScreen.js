@@ -13,9 +13,10 @@ import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/layout/Flex';
 import {PagedList} from '../../components/layout/PagedList';
 import {FAMILY_OVERVIEW_QUERY, getBookingsQuery} from '../../src/api/family';
-import {insertPeriodHeadings, isUpcoming} from '../../src/family/bookings';
+import {insertPeriodHeadings} from '../../src/family/bookings';
 import {useApiQuery, usePagedQuery} from '../../src/hooks/useApiQuery';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
+import {isUpcoming} from '../../src/sessionState';
 
 /** Returns undefined for all children, also when `requestedId` is a child who is no longer linked. */
 function resolveStudentId(children, requestedId) {

@@ -1,19 +1,8 @@
 // A booking is one child's entry on the roster of one session.
 import {groupByKey} from '@otterlane/domain/collections';
 import {formatDateAs, formatDay} from '@otterlane/domain/dateFormats';
-import {
-  addDays,
-  addMinutes,
-  countDaysBetween,
-  getLocalDate,
-  getWeekStart,
-} from '@otterlane/domain/dates';
+import {addDays, countDaysBetween, getLocalDate, getWeekStart} from '@otterlane/domain/dates';
 import i18next from 'i18next';
-
-/** A cached response can hold bookings that have ended since it was fetched. */
-export function isUpcoming({startsAt, durationMin}) {
-  return addMinutes(startsAt, durationMin) > new Date().toISOString();
-}
 
 export function canChangeAbsence({status, outcome}) {
   return status !== 'CANCELLED' && outcome === null;

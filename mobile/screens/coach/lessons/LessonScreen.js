@@ -6,6 +6,7 @@ import {AppText} from '../../../components/AppText';
 import {Callout} from '../../../components/Callout';
 import {DateTile} from '../../../components/DateTile';
 import {DetailGroup, DetailItem} from '../../../components/DetailGroup';
+import {EmptyState} from '../../../components/EmptyState';
 import {Column, Row} from '../../../components/layout/Flex';
 import {QueryState} from '../../../components/layout/QueryState';
 import {ScrollScreen} from '../../../components/layout/ScrollScreen';
@@ -78,7 +79,17 @@ function LessonDetails({savedSession}) {
 }
 
 export function LessonScreen({route}) {
+  const {t} = useTranslation('lessons');
   const sessionQuery = useSessionQuery(route.params.sessionId);
+  if (sessionQuery.error?.code === 'FORBIDDEN') {
+    return (
+      <EmptyState
+        icon="account-switch-outline"
+        title={t('noAccess.title')}
+        message={t('detail.reassigned')}
+      />
+    );
+  }
   return (
     <QueryState query={sessionQuery}>
       {session => <LessonDetails savedSession={session} />}

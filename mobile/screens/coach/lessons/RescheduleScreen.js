@@ -47,9 +47,11 @@ function RescheduleForm({session, navigation}) {
     location,
     coachMembershipId,
   });
-  const {data: preview, error: previewError} = useApiQuery(
-    getReschedulePreviewQuery(id, useValidInput(form, schema)),
-  );
+  const getPreviewQuery = input => getReschedulePreviewQuery(id, input);
+  const validInput = useValidInput(form, schema);
+  const {data: preview, error: previewError} = useApiQuery(getPreviewQuery(validInput));
+  const newStartsAt = validInput?.startsAt ?? startsAt;
+  const isMovedToPast = newStartsAt !== startsAt && newStartsAt < new Date().toISOString();
   const save = useSave({
     form,
     request: (input, options) => rescheduleSession(id, input, options),
@@ -88,9 +90,14 @@ function RescheduleForm({session, navigation}) {
       {previewError?.status === 400 && (
         <Callout tone="error" icon="alert-circle-outline" message={describeError(previewError)} />
       )}
+      {isMovedToPast && (
+        <Callout tone="warning" icon="alert-outline" message={t('reschedule.pastWarning')} />
+      )}
       <ClosureCallout sessions={preview?.sessions} />
       <ConflictCallout conflicts={preview?.conflicts} />
-      {hasTeam && <CoachField session={session} plannedSessions={preview?.sessions} />}
+      {hasTeam && (
+        <CoachField session={session} schema={schema} getPreviewQuery={getPreviewQuery} />
+      )}
       <LocationField />
       <DurationField />
     </FormScreen>

@@ -50,9 +50,8 @@ function ScheduleBuilderForm({students, date, navigation}) {
   );
   const [type, startDate] = useWatch({control: form.control, name: ['type', 'startDate']});
   const isWeekly = type === 'WEEKLY';
-  const preview = useApiQuery(
-    getSchedulePreviewQuery(business.id, useValidInput(form, schema)),
-  ).data;
+  const getPreviewQuery = input => getSchedulePreviewQuery(business.id, input);
+  const preview = useApiQuery(getPreviewQuery(useValidInput(form, schema))).data;
   const save = useSave({
     form,
     request: (input, options) => createSchedule(business.id, input, options),
@@ -90,7 +89,7 @@ function ScheduleBuilderForm({students, date, navigation}) {
       </FieldPair>
       <DurationField />
       {isWeekly && <RecurrenceFields />}
-      {business.hasTeam && <CoachField plannedSessions={preview?.sessions} />}
+      {business.hasTeam && <CoachField schema={schema} getPreviewQuery={getPreviewQuery} />}
       <ConflictCallout conflicts={preview?.conflicts} />
       <ClosureCallout sessions={preview?.sessions} />
       {preview?.skippedDates && <SeriesPreview preview={preview} />}

@@ -1,3 +1,0 @@
-export function hasMarks(session) {
-  return session.students.some(student => student.outcome !== null);
-}
