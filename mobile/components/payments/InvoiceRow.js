@@ -3,6 +3,7 @@ import {formatMoney} from '@otterlane/domain/money';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {AppText} from '../AppText';
 import {Row} from '../layout/Flex';
 import {ListRow} from '../ListRow';
@@ -18,10 +19,12 @@ function useDateText({status, dueDate, receivedOn}) {
   return receivedOn && formatDate(receivedOn);
 }
 
-/** Staff tell invoices apart by number, and a parent by school. */
+/** A parent with several schools sees the school in place of the number. */
 export function InvoiceRow({invoice, onPress}) {
   const {studentName, number, issuer, status, totalCents} = invoice;
-  const source = useAudience() === 'parent' ? issuer.name : number;
+  const {children} = useWorkspace().account;
+  const hasOtherSchool = children.some(child => child.businessId !== invoice.businessId);
+  const source = useAudience() === 'parent' && hasOtherSchool ? issuer.name : number;
   const dateText = useDateText(invoice);
   return (
     <ListRow leading={<Monogram name={studentName} />} title={studentName} onPress={onPress}>

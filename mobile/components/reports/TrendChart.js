@@ -16,11 +16,11 @@ const BAR_GAP = 8;
 // Leaves room for the label above the tallest bar.
 const HEADROOM_FACTOR = 1.15;
 
-/** `$840`, `$1.2k`, `$125k` */
+/** `S$840`, `S$1.2k`, `S$125k` */
 function formatCompactMoney(cents) {
   const dollars = Math.round(cents / 100);
   const thousands = dollars / 1000;
-  return dollars < 1000 ? `$${dollars}` : `$${thousands.toFixed(thousands < 10 ? 1 : 0)}k`;
+  return dollars < 1000 ? `S$${dollars}` : `S$${thousands.toFixed(thousands < 10 ? 1 : 0)}k`;
 }
 
 const METRIC_FORMATS = {collectedCents: formatCompactMoney, sessionsCompleted: String};

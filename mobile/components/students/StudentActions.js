@@ -9,7 +9,7 @@ import {confirmAction} from '../sheets/confirmAction';
 export function StudentActions({student}) {
   const {t} = useTranslation('students');
   const navigation = useNavigation();
-  const {name} = student;
+  const {name, owedLessons} = student;
   const archivalSave = useSave({
     request: archiveStudent,
     successMessage: t('archive.done', {name}),
@@ -20,9 +20,10 @@ export function StudentActions({student}) {
   });
 
   async function confirmArchive() {
+    const owedWarning = owedLessons > 0 && t('archive.owed', {count: owedLessons});
     const question = {
       title: t('archive.title', {name}),
-      message: t('archive.message'),
+      message: [owedWarning, t('archive.message')].filter(Boolean).join(' '),
       confirmLabel: t('archive.action'),
       tone: 'error',
     };

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {matchesSearch} from '../../src/matchesSearch';
 import {EmptyState} from '../EmptyState';
 import {SearchField} from '../SearchField';
 import {SheetList} from '../sheets/SheetList';
@@ -24,7 +25,6 @@ export function CoachSearchList({query, header, renderCoach}) {
   const {t} = useTranslation('team');
   const [text, setText] = useState('');
   const coaches = query.data?.items ?? [];
-  const words = text.toLowerCase().split(/\s+/);
   return (
     <>
       {coaches.length >= MIN_SEARCHABLE_COACH_COUNT && (
@@ -32,7 +32,7 @@ export function CoachSearchList({query, header, renderCoach}) {
       )}
       <SheetList
         query={query}
-        items={coaches.filter(({name}) => words.every(word => name.toLowerCase().includes(word)))}
+        items={coaches.filter(({name}) => matchesSearch(name, text))}
         header={text === '' ? header : undefined}
         renderItem={renderCoach}
         emptyState={<NoCoachResults />}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {getTimeOffQuery} from '../../src/api/assignment';
 import {getCoachSessionsQuery} from '../../src/api/sessions';
 import {usePagedQuery} from '../../src/hooks/useApiQuery';
+import {useUpcomingSessionsQuery} from '../../src/hooks/useUpcomingSessionsQuery';
 import {useWorkspace} from '../../src/hooks/useWorkspace';
 import {AddRow} from '../AddRow';
 import {GroupHeading} from '../GroupHeading';
@@ -18,7 +19,9 @@ export function MemberSchedule({membershipId}) {
   const {t} = useTranslation('team');
   const navigation = useNavigation();
   const {business, today} = useWorkspace();
-  const sessionsQuery = usePagedQuery(getCoachSessionsQuery(business.id, membershipId, today));
+  const sessionsQuery = useUpcomingSessionsQuery(
+    getCoachSessionsQuery(business.id, membershipId, today),
+  );
   const timeOffQuery = usePagedQuery(getTimeOffQuery(business.id, membershipId));
   return (
     <>

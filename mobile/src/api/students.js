@@ -37,6 +37,10 @@ export function correctPackage(packageId, changes, options) {
   return apiClient.patch(`/packages/${packageId}`, changes, options);
 }
 
+export function removePackage(packageId, options) {
+  return apiClient.delete(`/packages/${packageId}`, options);
+}
+
 export function addParentLink(studentId, input, options) {
   return apiClient.post(`/students/${studentId}/parent-links`, input, options);
 }

@@ -20,10 +20,11 @@ const VALIDITY_DAY_PRESETS = [30, 60, 90];
 export function AddPackageScreen({navigation, route}) {
   const {studentId} = route.params;
   const {t} = useTranslation('students');
+  const {today, hasPermission} = useWorkspace();
   const student = useApiQuery(getStudentQuery(studentId)).data;
   const form = useSchemaForm(createPackageSchema, {
     lessonsBought: LESSON_COUNT_PRESETS[0],
-    purchasedOn: useWorkspace().today,
+    purchasedOn: today,
     expiresOn: null,
   });
   const purchasedOn = useWatch({control: form.control, name: 'purchasedOn'});
@@ -37,6 +38,13 @@ export function AddPackageScreen({navigation, route}) {
       {student && <StudentRow student={student} />}
       {student?.owedLessons > 0 && (
         <Callout tone="warning" message={t('package.settlesOwed', {count: student.owedLessons})} />
+      )}
+      {hasPermission('manageInvoices') && (
+        <Callout
+          icon="receipt-text-outline"
+          message={t('package.noInvoice')}
+          onPress={() => navigation.replace('SellPackage', {studentId})}
+        />
       )}
       <NumberField
         name="lessonsBought"

@@ -4,32 +4,40 @@ import {useTranslation} from 'react-i18next';
 
 import {Callout} from '../../../components/Callout';
 import {DateField} from '../../../components/form/DateTimeFields';
-import {FormScreen} from '../../../components/form/FormScreen';
 import {NumberField} from '../../../components/form/NumberField';
+import {RemovableFormScreen} from '../../../components/form/RemovableFormScreen';
 import {NotFoundState, QueryState} from '../../../components/layout/QueryState';
 import {StudentRow} from '../../../components/students/StudentRow';
-import {correctPackage, getStudentQuery} from '../../../src/api/students';
+import {correctPackage, getStudentQuery, removePackage} from '../../../src/api/students';
 import {useApiQuery} from '../../../src/hooks/useApiQuery';
-import {useSave} from '../../../src/hooks/useSave';
 import {useEditForm} from '../../../src/hooks/useSchemaForm';
 
 const EXTENSION_DAY_PRESETS = [7, 14, 30];
 
-function CorrectPackageForm({student, creditPackage, navigation}) {
+function CorrectPackageForm({student, creditPackage}) {
   const {t} = useTranslation('students');
-  const {id, lessonsUsed, purchasedOn, expiresOn} = creditPackage;
+  const {id, lessonsUsed, purchasedOn, expiresOn, invoiceId} = creditPackage;
   const form = useEditForm(correctPackageSchema, creditPackage);
-  const save = useSave({
-    form,
-    request: (changes, options) => correctPackage(id, changes, options),
-    onSuccess: navigation.goBack,
-  });
+  const removal = invoiceId === null && {
+    id,
+    request: removePackage,
+    question: {
+      title: t('package.removal.title'),
+      message: t('package.removal.message', {count: lessonsUsed}),
+      confirmLabel: t('package.removal.action'),
+    },
+  };
   const createExtension = count => ({
     value: addDays(expiresOn, count),
     label: t('package.extendBy', {count}),
   });
   return (
-    <FormScreen form={form} save={save} submitLabel={t('save')}>
+    <RemovableFormScreen
+      form={form}
+      request={(changes, options) => correctPackage(id, changes, options)}
+      removal={removal}
+      submitLabel={t('save')}
+    >
       <StudentRow student={student} />
       <NumberField
         name="lessonsBought"
@@ -46,11 +54,14 @@ function CorrectPackageForm({student, creditPackage, navigation}) {
         presets={expiresOn && EXTENSION_DAY_PRESETS.map(createExtension)}
       />
       <Callout message={t('package.correctionNote')} />
-    </FormScreen>
+      {invoiceId !== null && (
+        <Callout icon="receipt-text-outline" message={t('errors.PACKAGE_INVOICED')} />
+      )}
+    </RemovableFormScreen>
   );
 }
 
-export function CorrectPackageScreen({navigation, route}) {
+export function CorrectPackageScreen({route}) {
   const {studentId, packageId} = route.params;
   const studentQuery = useApiQuery(getStudentQuery(studentId));
   const creditPackage = studentQuery.data?.packages.find(({id}) => id === packageId);
@@ -58,11 +69,7 @@ export function CorrectPackageScreen({navigation, route}) {
     <QueryState query={studentQuery}>
       {student =>
         creditPackage ? (
-          <CorrectPackageForm
-            student={student}
-            creditPackage={creditPackage}
-            navigation={navigation}
-          />
+          <CorrectPackageForm student={student} creditPackage={creditPackage} />
         ) : (
           <NotFoundState />
         )

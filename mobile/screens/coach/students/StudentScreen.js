@@ -21,6 +21,7 @@ import {getUpcomingSessionsQuery} from '../../../src/api/sessions';
 import {getCreditHistoryQuery, getStudentQuery, getStudentsQuery} from '../../../src/api/students';
 import {usePagedQuery} from '../../../src/hooks/useApiQuery';
 import {useListedRecordQuery} from '../../../src/hooks/useListedRecordQuery';
+import {useUpcomingSessionsQuery} from '../../../src/hooks/useUpcomingSessionsQuery';
 import {useWorkspace} from '../../../src/hooks/useWorkspace';
 
 function StudentSummary({student}) {
@@ -68,7 +69,7 @@ export function StudentScreen({navigation, route}) {
     getStudentsQuery(business.id),
     studentId,
   );
-  const sessionsQuery = usePagedQuery(getUpcomingSessionsQuery(studentId, today));
+  const sessionsQuery = useUpcomingSessionsQuery(getUpcomingSessionsQuery(studentId, today));
   const historyQuery = usePagedQuery(getCreditHistoryQuery(studentId));
   const canEdit = hasPermission('editStudents');
   const openScreen = (screenName, params) =>

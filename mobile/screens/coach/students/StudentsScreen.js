@@ -1,5 +1,4 @@
 import {STUDENT_FILTERS} from '@otterlane/domain/schemas/students';
-import {keepPreviousData} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -10,20 +9,18 @@ import {Column} from '../../../components/layout/Flex';
 import {PagedList} from '../../../components/layout/PagedList';
 import {TopBarAction} from '../../../components/layout/TopBarAction';
 import {SearchField} from '../../../components/SearchField';
+import {UnsentInvitationsCard} from '../../../components/spreadsheets/UnsentInvitationsCard';
 import {StudentRow} from '../../../components/students/StudentRow';
-import {getStudentsQuery} from '../../../src/api/students';
-import {usePagedQuery} from '../../../src/hooks/useApiQuery';
 import {useSearchText} from '../../../src/hooks/useSearchText';
+import {useStudentsQuery} from '../../../src/hooks/useStudentsQuery';
 import {useWorkspace} from '../../../src/hooks/useWorkspace';
 
 export function StudentsScreen({navigation, route}) {
   const filter = route.params?.filter ?? 'ACTIVE';
   const {t} = useTranslation('students');
-  const {business, hasPermission} = useWorkspace();
+  const {hasPermission} = useWorkspace();
   const {text, setText, search} = useSearchText();
-  const studentsQuery = usePagedQuery(getStudentsQuery(business.id, {search, filter}), {
-    placeholderData: keepPreviousData,
-  });
+  const studentsQuery = useStudentsQuery({search, filter});
   const openStudent = useCallback(
     ({id}) => navigation.navigate('Student', {studentId: id}),
     [navigation],
@@ -45,6 +42,7 @@ export function StudentsScreen({navigation, route}) {
         onChange={value => navigation.setParams({filter: value})}
         isScrolling
       />
+      {addAction && isUnfiltered && <UnsentInvitationsCard />}
     </Column>
   );
   return (

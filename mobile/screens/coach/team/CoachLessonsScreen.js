@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {LessonAgenda} from '../../../components/lessons/LessonAgenda';
 import {getCoachSessionsQuery} from '../../../src/api/sessions';
-import {usePagedQuery} from '../../../src/hooks/useApiQuery';
+import {useUpcomingSessionsQuery} from '../../../src/hooks/useUpcomingSessionsQuery';
 import {useWorkspace} from '../../../src/hooks/useWorkspace';
 
 export function CoachLessonsScreen({route}) {
   const {t} = useTranslation('team');
   const {business, today} = useWorkspace();
-  const sessionsQuery = usePagedQuery(
+  const sessionsQuery = useUpcomingSessionsQuery(
     getCoachSessionsQuery(business.id, route.params.membershipId, today),
   );
   return (
