@@ -1,6 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
+import {reportAbsence} from '../../backend/test/support/familyFixtures';
 import {
+  createCoach,
+  createFamily,
   createPackage,
   createSchool,
   createSeries,
@@ -89,4 +92,39 @@ test('a student can be added to one lesson as a make-up', async () => {
   await pressButton(/This only/);
 
   expect(await screen.findByText('2 students')).toBeOnTheScreen();
+});
+
+describe('in a group with one reported absence', () => {
+  beforeEach(async () => {
+    const family = await createFamily(school, {name: 'Ben Koh'});
+    await reportAbsence(family, await createSession(school, [student, family.student]));
+    await renderApp(school.owner);
+    await pressButton('Attended');
+    await screen.findByText('9 left');
+  });
+
+  test('Excused completes the lesson', async () => {
+    await pressButton('Excused');
+
+    expect(await screen.findByText('Completed')).toBeOnTheScreen();
+  });
+
+  test('the card no longer offers Cancelled once a student is marked', () => {
+    expect(screen.queryByRole('button', {name: 'Cancelled'})).not.toBeOnTheScreen();
+  });
+});
+
+test('the coach picker uses a start date that was only just changed', async () => {
+  await createCoach(school);
+  await renderApp(school.owner);
+  await pressButton(/Schedule their lessons/);
+  await fillField('Pool', 'Bishan Pool');
+  await screen.findByText('Mon 8 Mar');
+  const coachField = screen.getByRole('button', {name: /^Coach:/});
+  await pressButton(/^Starts on/);
+  await fillField('Picker value', '2027-03-05');
+
+  fireEvent.press(coachField);
+
+  expect(await screen.findByText('12 lessons from Fri 5 Mar, 4:00 pm')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import {
 } from '../../backend/test/support/fixtures';
 import {limitStoredQueries} from '../src/offline/limitStoredQueries';
 import {coldStartOffline, readStoredText, setOnline} from './support/offlineApp';
-import {fillField, openTab, pressButton} from './support/renderApp';
+import {fillField, openTab, pressButton, pressControl} from './support/renderApp';
 import {server} from './support/server';
 
 describe('after a cold start with no network', () => {
@@ -41,14 +41,37 @@ describe('after a cold start with no network', () => {
     expect(await screen.findByText('Has asthma')).toBeOnTheScreen();
   });
 
-  test('a search says that it needs a connection, and does not show the unfiltered list', async () => {
+  test('a search finds a student in the cached list', async () => {
+    await createStudent(school);
+    await createStudent(school, {name: 'Ben Koh'});
+    await coldStartOffline(school.owner);
+    await openTab('Students');
+    await screen.findByText('Ava Lim');
+
+    await fillField('Search students', 'ben');
+
+    await waitFor(() => expect(screen.queryByText('Ava Lim')).not.toBeOnTheScreen());
+    expect(screen.getByText('Ben Koh')).toBeOnTheScreen();
+  });
+
+  test('the Owing filter applies to the cached list', async () => {
     await createStudent(school);
     await coldStartOffline(school.owner);
     await openTab('Students');
 
-    await fillField('Search students', 'Ben');
+    await pressControl('radio', 'Owing');
 
-    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(await screen.findByText('Nobody owes lessons')).toBeOnTheScreen();
+  });
+
+  test('the Archived filter says that it needs a connection', async () => {
+    await createStudent(school);
+    await coldStartOffline(school.owner);
+    await openTab('Students');
+
+    await pressControl('radio', 'Archived');
+
+    expect(await screen.findByText(/isn't saved on your phone yet/)).toBeOnTheScreen();
   });
 
   test('a lesson cannot be cancelled', async () => {

@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
-import {createCoach, createSchool, createStudent} from '../../backend/test/support/fixtures';
+import {
+  createCoach,
+  createPackage,
+  createSchool,
+  createStudent,
+} from '../../backend/test/support/fixtures';
 import {apiClient, RequestError} from '../src/api/client';
 import {fillField, openTab, pressButton, renderApp} from './support/renderApp';
 import {server} from './support/server';
@@ -92,4 +97,18 @@ test('a coach without viewStudents has no Students tab', async () => {
   await screen.findByText('No lessons today');
 
   expect(screen.queryByText('Students')).toBeNull();
+});
+
+test('a package that was added by mistake can be removed', async () => {
+  await createPackage(school, await createStudent(school, {name: 'Cara Ho'}));
+  await renderApp(school.owner);
+  await openTab('Students');
+  await pressButton(/Cara Ho/);
+  await pressButton(/10 of 10 left/);
+  await pressButton('Remove package');
+  await screen.findByText('Remove this package?');
+
+  await pressButton('Remove package');
+
+  expect(await screen.findByText('No package with lessons left')).toBeOnTheScreen();
 });
