@@ -89,6 +89,7 @@ test('a saved sibling discount is suggested at renewal and becomes a standing di
 
 test('a batch renews the selected students and leaves the others listed', async ({app, school}) => {
   await openRenewals(app, school, 3);
+  await app.tapButton('Select all');
   await app.tapControl('checkbox', /^Student 2/);
 
   await app.tapButton('Send 2 invoices');
@@ -104,6 +105,7 @@ test('Retry after a lost response finishes a batch of 45 and bills each once', a
   school,
 }) => {
   await openRenewals(app, school, 45);
+  await app.tapButton('Select all');
   await app.tapButton('Send 45 invoices');
   const dropResponse = route => route.fetch().then(() => route.abort());
   await app.page.route('**/renewals', dropResponse, {times: 1});

@@ -8,7 +8,6 @@ import {useApiQuery} from '../../src/hooks/useApiQuery';
 import {useRenewPackages} from '../../src/hooks/useRenewPackages';
 import {useSave} from '../../src/hooks/useSave';
 import {Button} from '../Button';
-import {SiblingSuggestion} from '../discounts/SiblingSuggestion';
 import {RenewalPreviewSheet} from './RenewalPreviewSheet';
 
 // The preview follows a change of discount, but never moves on to a newer package: otherwise a
@@ -44,16 +43,11 @@ export function RenewSheet({billing, onClose}) {
     />
   );
   return (
-    <RenewalPreviewSheet preview={preview} footer={sendButton} onClose={onClose}>
-      {preview.invoice.discountType === 'NONE' && (
-        <SiblingSuggestion
-          billing={billing}
-          label={t('discounts:sibling.applyAlways')}
-          requiresNetwork
-          isLoading={discountSave.isPending}
-          onApply={discountSave.submit}
-        />
-      )}
-    </RenewalPreviewSheet>
+    <RenewalPreviewSheet
+      preview={preview}
+      footer={sendButton}
+      discountSave={discountSave}
+      onClose={onClose}
+    />
   );
 }

@@ -3,12 +3,16 @@ import {formatMoney} from '@otterlane/domain/money';
 import {useTranslation} from 'react-i18next';
 
 import {Callout} from '../Callout';
+import {SiblingSuggestion} from '../discounts/SiblingSuggestion';
 import {InvoiceLines} from '../payments/InvoiceLines';
 import {SheetBody} from '../sheets/SheetBody';
 import {describePackageTerms} from './describePackage';
 
-/** For openSheet. Shows the invoice that a renewal would send, and any reason to wait. */
-export function RenewalPreviewSheet({preview, children, ...sheetProps}) {
+/**
+ * Shows the invoice that a renewal would send, and any reason to wait. `discountSave` is a useSave
+ * that sets the student's standing discount.
+ */
+export function RenewalPreviewSheet({preview, discountSave, ...sheetProps}) {
   const {t} = useTranslation('sales');
   const {studentName: name, invoice, isDue, remainingCredits, unpaidCents, hasParent} = preview;
   const warnings = [
@@ -27,7 +31,15 @@ export function RenewalPreviewSheet({preview, children, ...sheetProps}) {
         <Callout icon="alert-outline" tone="warning" message={warnings.join('\n')} />
       )}
       <InvoiceLines invoice={invoice} />
-      {children}
+      {invoice.discountType === 'NONE' && (
+        <SiblingSuggestion
+          billing={preview}
+          label={t('discounts:sibling.applyAlways')}
+          requiresNetwork
+          isLoading={discountSave.isPending}
+          onApply={discountSave.submit}
+        />
+      )}
     </SheetBody>
   );
 }

@@ -3,6 +3,7 @@ import {formatMoney} from '@otterlane/domain/money';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {useSiblingDiscount} from '../../src/hooks/useSiblingDiscount';
 import {openSheet} from '../../src/stores/sheetStore';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
@@ -15,11 +16,12 @@ import {StatusChip} from '../StatusChip';
 import {BalanceChip} from '../students/BalanceChip';
 import {Touchable} from '../Touchable';
 import {describeOffer} from './describePackage';
-import {RenewalPreviewSheet} from './RenewalPreviewSheet';
+import {RenewalRowSheet} from './RenewalRowSheet';
 
 function RenewalChips({preview}) {
   const {t} = useTranslation('sales');
-  const {earliestExpiry, unpaidCents} = preview;
+  const {earliestExpiry, unpaidCents, hasUpcomingSession, hasParent, invoice} = preview;
+  const siblingDiscount = useSiblingDiscount(preview);
   return (
     <Row gap={6} isWrapping style={styles.chips}>
       <BalanceChip student={preview} />
@@ -32,6 +34,13 @@ function RenewalChips({preview}) {
       {unpaidCents > 0 && (
         <StatusChip tone="error" label={t('batch.unpaid', {amount: formatMoney(unpaidCents)})} />
       )}
+      {!hasUpcomingSession && (
+        <StatusChip tone="secondaryText" label={t('students:lessons.empty')} />
+      )}
+      {siblingDiscount && invoice?.discountType === 'NONE' && (
+        <StatusChip tone="warning" label={t('batch.undiscountedSibling')} />
+      )}
+      {!hasParent && <StatusChip tone="secondaryText" label={t('batch.noParent')} />}
     </Row>
   );
 }
@@ -74,7 +83,7 @@ export function RenewalRow({preview, isSelected, onToggle}) {
           icon="file-eye-outline"
           tone="primary"
           label={t('batch.preview', {name})}
-          onPress={() => openSheet(RenewalPreviewSheet, {preview})}
+          onPress={() => openSheet(RenewalRowSheet, {preview})}
         />
       )}
     </Card>

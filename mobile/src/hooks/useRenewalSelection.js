@@ -18,24 +18,27 @@ function useAllPages(queryDefinition) {
 
 /**
  * The previews of a batch renewal, and which of them are selected. Repeats of last sales start
- * selected. An offer rarely suits every student, so choosing one clears the selection.
+ * selected for students with an upcoming session. An offer rarely suits every student, so choosing
+ * one clears the selection.
  */
 export function useRenewalSelection() {
   const [offerId, setOfferId] = useState();
-  const [isSelectedByDefault, setIsSelectedByDefault] = useState(true);
+  // True after "Select all", false after "Select none", and null before either.
+  const [bulkChoice, setBulkChoice] = useState(null);
   const [choices, setChoices] = useState({});
   const query = useAllPages(getRenewalsQuery(useWorkspace().business.id, offerId));
   const renewablePreviews = query.data?.filter(preview => preview.invoice) ?? [];
-  const isSelected = ({studentId}) => choices[studentId] ?? isSelectedByDefault;
+  const isSelected = ({studentId, hasUpcomingSession}) =>
+    choices[studentId] ?? bulkChoice ?? hasUpcomingSession;
 
   function setAllSelected(value) {
-    setIsSelectedByDefault(value);
+    setBulkChoice(value);
     setChoices({});
   }
 
   function chooseOffer(newOfferId) {
     setOfferId(newOfferId);
-    setAllSelected(newOfferId === undefined);
+    setAllSelected(newOfferId === undefined ? null : false);
   }
 
   return {
