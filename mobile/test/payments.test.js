@@ -17,7 +17,7 @@ beforeEach(async () => {
 async function openNewestInvoice() {
   const services = await renderApp(parent);
   await openTab('Invoices');
-  await pressButton('Test Swim');
+  await pressButton(/INV-2027-/);
   await screen.findByText('Items');
   return services;
 }

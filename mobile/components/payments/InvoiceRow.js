@@ -28,7 +28,7 @@ export function InvoiceRow({invoice, onPress}) {
   const dateText = useDateText(invoice);
   return (
     <ListRow leading={<Monogram name={studentName} />} title={studentName} onPress={onPress}>
-      <Row>
+      <Row isWrapping style={styles.amountRow}>
         <AppText variant="bodyStrong" isStruck={status === 'VOID'} style={styles.total}>
           {formatMoney(totalCents)}
         </AppText>
@@ -48,4 +48,4 @@ export function InvoiceRow({invoice, onPress}) {
   );
 }
 
-const styles = StyleSheet.create({total: {flexShrink: 0}});
+const styles = StyleSheet.create({amountRow: {rowGap: 0}, total: {flexShrink: 0}});

@@ -32,12 +32,18 @@ export function TrendChart({trend, onSelectWeek}) {
   const [metric, setMetric] = useState('collectedCents');
   const [width, setWidth] = useState(0);
   const formatValue = METRIC_FORMATS[metric];
+  const columnWidth = width / trend.length;
   const bars = trend.map(week => ({
     value: week[metric],
     label: formatDateAs(week.weekStart, 'D MMM'),
     frontColor: week === trend.at(-1) ? colors.primary : getTint(colors.primary),
     topLabelComponent: () => (
-      <AppText variant="chartLabel" allowFontScaling={false}>
+      <AppText
+        variant="chartLabel"
+        allowFontScaling={false}
+        isCentered
+        style={{width: columnWidth}}
+      >
         {formatValue(week[metric])}
       </AppText>
     ),
@@ -65,7 +71,7 @@ export function TrendChart({trend, onSelectWeek}) {
               width={width}
               height={CHART_HEIGHT}
               maxValue={Math.max(1, ...bars.map(bar => bar.value)) * HEADROOM_FACTOR}
-              barWidth={width / bars.length - BAR_GAP}
+              barWidth={columnWidth - BAR_GAP}
               spacing={BAR_GAP}
               initialSpacing={BAR_GAP / 2}
               endSpacing={0}
