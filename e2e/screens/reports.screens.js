@@ -6,7 +6,7 @@ test('weekly report', async ({app, demo, capture}) => {
   await app.tapButton(/^Weekly report/);
   await capture('report-current');
   await app.tapButton('Previous week');
-  await capture('report');
+  await capture('report', {height: 1250});
   await app.tapControl('radio', 'Lessons held');
   await capture('report-lessons', {height: 1250});
 });

@@ -23,6 +23,9 @@ beforeEach(async () => {
 async function cancelCoachSession(studentName) {
   const student = await createStudent(school, {name: studentName});
   const session = await createSession(school, [student], {coachMembershipId: coach.membership.id});
+  // Only the cancellation is left unread, not the notice of the new session.
+  const [additionNotice] = (await coach.get('/notifications')).items;
+  await coach.post('/notifications/read', {notificationIds: [additionNotice.id]});
   await changeSession(school.owner, session, 'cancel', {reason: 'Lightning'});
 }
 
@@ -55,7 +58,9 @@ test('Mark all read leaves no notice unread', async () => {
 
   await pressButton('Mark all read');
 
-  expect(await screen.findAllByRole('button', {name: /9:00 am$/})).toHaveLength(2);
+  expect(await screen.findAllByRole('button', {name: /^Lesson cancelled.*9:00 am$/s})).toHaveLength(
+    2,
+  );
   await waitFor(() => expect(screen.queryByText('Mark all read')).not.toBeOnTheScreen());
 });
 

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {
   createFamily,
+  createPackage,
   createSchool,
   createSession,
   createStudent,
@@ -13,13 +14,14 @@ import {server} from './support/server';
 
 let school, student, parent;
 
-// One lesson of a two-lesson package is left, so the student is due for renewal.
+// The student has a sale to repeat and 1 credit left, and so is due for renewal.
 beforeEach(async () => {
   school = await createSchool(server);
   ({student, parent} = await createFamily(school));
-  await sellPackage(school, student, {lessonCount: 2});
+  await sellPackage(school, student, {lessonCount: 1});
   const session = await createSession(school, [student], {startsAt: '2027-03-01T07:00:00+08:00'});
   await markSession(school.owner, session, 'ATTENDED');
+  await createPackage(school, student, {lessonsBought: 1});
 });
 
 async function openRenewals() {
