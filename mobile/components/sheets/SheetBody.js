@@ -26,7 +26,7 @@ export function SheetBody({title, message, footer, hasOwnList, onClose, children
     >
       <Column style={!hasOwnList && styles.scrollArea}>
         <Row style={styles.titleRow}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
           <IconButton icon="close" tone="secondaryText" label={t('close')} onPress={onClose} />
