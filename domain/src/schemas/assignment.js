@@ -1,8 +1,14 @@
 import {z} from 'zod';
 
-import {countDaysBetween} from '../dates.js';
 import {MAX_CALENDAR_RANGE_DAYS, MAX_NAME_LENGTH, MAX_STUDENTS_PER_SESSION} from '../limits.js';
-import {createTextSchema, dateSchema, describeRule, idSchema, instantSchema} from './common.js';
+import {
+  createTextSchema,
+  dateSchema,
+  describeRule,
+  idSchema,
+  instantSchema,
+  limitDateRange,
+} from './common.js';
 import {durationSchema, scopeSchema, versionSchema} from './scheduling.js';
 
 const MAX_SESSIONS_PER_REQUEST = 2000;
@@ -25,20 +31,15 @@ export const coachAvailabilitySchema = z.object({
   studentIds: z.array(idSchema).max(MAX_STUDENTS_PER_SESSION).default([]),
 });
 
-export const timeOffSchema = z
-  .object({membershipId: idSchema, startDate: dateSchema, endDate: dateSchema})
-  .refine(
-    ({startDate, endDate}) => endDate >= startDate,
-    describeRule('END_BEFORE_START', 'expected a date on or after startDate', 'endDate'),
-  )
-  .refine(
-    ({startDate, endDate}) => !(countDaysBetween(startDate, endDate) >= MAX_CALENDAR_RANGE_DAYS),
-    describeRule(
-      'TIME_OFF_TOO_LONG',
-      `expected at most ${MAX_CALENDAR_RANGE_DAYS} days`,
-      'endDate',
-    ),
-  );
+export const timeOffSchema = limitDateRange(
+  z.object({membershipId: idSchema, startDate: dateSchema, endDate: dateSchema}),
+  {
+    startField: 'startDate',
+    endField: 'endDate',
+    maxDays: MAX_CALENDAR_RANGE_DAYS,
+    tooLongCode: 'TIME_OFF_TOO_LONG',
+  },
+);
 
 export const createTimeOffSchema = timeOffSchema.safeExtend({
   assignments: z

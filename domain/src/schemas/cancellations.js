@@ -8,6 +8,7 @@ import {
   describeRule,
   idSchema,
   instantSchema,
+  limitDateRange,
   nameSchema,
 } from './common.js';
 import {cancelReasonSchema} from './scheduling.js';
@@ -51,21 +52,20 @@ export const createBulkCancellationSchema = previewBulkCancellationSchema.safeEx
   extensionDays: extensionDaysSchema,
 });
 
-export const previewClosureSchema = z
-  .object({
+export const previewClosureSchema = limitDateRange(
+  z.object({
     startDate: dateSchema,
     endDate: dateSchema,
     location: allowBlank(nameSchema),
     ...selectionFields,
-  })
-  .refine(
-    ({startDate, endDate}) => endDate >= startDate,
-    describeRule('END_BEFORE_START', 'expected a date on or after startDate', 'endDate'),
-  )
-  .refine(
-    ({startDate, endDate}) => !(countDaysBetween(startDate, endDate) >= MAX_CLOSURE_DAYS),
-    describeRule('CLOSURE_TOO_LONG', `expected at most ${MAX_CLOSURE_DAYS} days`, 'endDate'),
-  );
+  }),
+  {
+    startField: 'startDate',
+    endField: 'endDate',
+    maxDays: MAX_CLOSURE_DAYS,
+    tooLongCode: 'CLOSURE_TOO_LONG',
+  },
+);
 
 export const createClosureSchema = previewClosureSchema.safeExtend({
   name: nameSchema,

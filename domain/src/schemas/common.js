@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {countDaysBetween} from '../dates.js';
 import {MAX_NAME_LENGTH, MAX_NOTES_LENGTH} from '../limits.js';
 
 // PostgreSQL can store neither a NUL character nor an unpaired surrogate.
@@ -49,3 +50,16 @@ export const timeSchema = z.iso.time({precision: -1});
 export const instantSchema = limitYearRange(z.iso.datetime({offset: true})).transform(text =>
   new Date(text).toISOString(),
 );
+
+/** Requires the inclusive dates `startField` to `endField` to span 1 to `maxDays` days. */
+export function limitDateRange(objectSchema, {startField, endField, maxDays, tooLongCode}) {
+  return objectSchema
+    .refine(
+      range => range[endField] >= range[startField],
+      describeRule('END_BEFORE_START', `expected a date on or after ${startField}`, endField),
+    )
+    .refine(
+      range => !(countDaysBetween(range[startField], range[endField]) >= maxDays),
+      describeRule(tooLongCode, `expected at most ${maxDays} days`, endField),
+    );
+}

@@ -1,7 +1,6 @@
 import {z} from 'zod';
 
 import {listUniqueValues} from '../collections.js';
-import {countDaysBetween} from '../dates.js';
 import {
   MAX_CALENDAR_RANGE_DAYS,
   MAX_DURATION_MINUTES,
@@ -15,6 +14,7 @@ import {
   describeRule,
   idSchema,
   instantSchema,
+  limitDateRange,
   nameSchema,
   timeSchema,
 } from './common.js';
@@ -81,14 +81,10 @@ export const removeSessionStudentSchema = addSessionStudentSchema.extend({
 
 /** Adds the inclusive dates `from` and `to` to an object schema. */
 export function addDateRange(objectSchema) {
-  return objectSchema
-    .extend({from: dateSchema, to: dateSchema})
-    .refine(
-      ({from, to}) => to >= from,
-      describeRule('END_BEFORE_START', 'expected a date on or after from', 'to'),
-    )
-    .refine(
-      ({from, to}) => !(countDaysBetween(from, to) >= MAX_CALENDAR_RANGE_DAYS),
-      describeRule('RANGE_TOO_LONG', `expected at most ${MAX_CALENDAR_RANGE_DAYS} days`, 'to'),
-    );
+  return limitDateRange(objectSchema.extend({from: dateSchema, to: dateSchema}), {
+    startField: 'from',
+    endField: 'to',
+    maxDays: MAX_CALENDAR_RANGE_DAYS,
+    tooLongCode: 'RANGE_TOO_LONG',
+  });
 }
