@@ -43,5 +43,5 @@ CREATE TABLE attendance (
   FOREIGN KEY (session_id, student_id) REFERENCES session_students,
   FOREIGN KEY (student_id, credit_package_id) REFERENCES credit_packages (student_id, id)
 );
-CREATE INDEX ON attendance (student_id, credit_package_id);
+CREATE INDEX ON attendance (student_id, credit_package_id, recorded_at);
 CREATE INDEX ON attendance (student_id) WHERE is_owed;

@@ -1,10 +1,11 @@
-// A session here is `{id, date, startsAt, endsAt, location}`. One that needs a coach also has
-// `studentIds` and `endDate`. A candidate is a coach as `{id, name, sessionsByDate, timeOff,
+// A session here is `{id, startsAt, endsAt, location}`. One that needs a coach also has `date`,
+// `endDate` and `studentIds`. A candidate is a coach as `{id, name, sessionsByDate, timeOff,
 // taughtStudentIds, weekSessionCount}`, where `sessionsByDate` is a Map of what they already teach.
 import {listUniqueValues} from './collections.js';
+import {addMinutes} from './dates.js';
 
 /** A shorter gap between sessions at two locations leaves too little time to travel. */
-const MIN_TRAVEL_MS = 30 * 60 * 1000;
+const MIN_TRAVEL_MINUTES = 30;
 
 function isOverlapping(first, second) {
   return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
@@ -30,9 +31,10 @@ function findConflict(candidate, session) {
   return overlappingSession && {type: 'COACH', date, session: overlappingSession};
 }
 
-function getGapMs(first, second) {
-  const [earlier, later] = first.startsAt < second.startsAt ? [first, second] : [second, first];
-  return Date.parse(later.startsAt) - Date.parse(earlier.endsAt);
+function addTravelRange(session) {
+  const startsAt = addMinutes(session.startsAt, -MIN_TRAVEL_MINUTES);
+  const endsAt = addMinutes(session.endsAt, MIN_TRAVEL_MINUTES);
+  return {...session, travelRange: {startsAt, endsAt}};
 }
 
 function findTravelLocation(session, daySessions) {
@@ -40,7 +42,7 @@ function findTravelLocation(session, daySessions) {
     return undefined;
   }
   return daySessions.find(
-    other => !isSameLocation(other, session) && getGapMs(other, session) < MIN_TRAVEL_MS,
+    other => isOverlapping(other, session.travelRange) && !isSameLocation(other, session),
   )?.location;
 }
 
@@ -78,8 +80,9 @@ function compareAvailability(first, second) {
 
 /** Returns the candidates with their availability for all of `sessions`, best match first. */
 export function rankCandidates(candidates, sessions) {
+  const sessionsWithTravel = sessions.map(addTravelRange);
   return candidates
-    .map(candidate => checkAvailability(candidate, sessions))
+    .map(candidate => checkAvailability(candidate, sessionsWithTravel))
     .sort(compareAvailability);
 }
 

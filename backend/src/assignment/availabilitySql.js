@@ -1,6 +1,6 @@
 import {addDays} from '@otterlane/domain/dates';
 
-import {queryRows, sql} from '../database/query.js';
+import {queryRows, raw, sql} from '../database/query.js';
 import {matchDateRange, matchOverlappingSession} from '../scheduling/sessionViewsSql.js';
 
 /** Counts the week's sessions, except cancelled ones, of the row aliased `coach`. */
@@ -24,22 +24,36 @@ export function listActiveCoaches(database, context, weekStart) {
   );
 }
 
-/** Lists the business's sessions, except cancelled ones, that take up any part of `dates`. */
-export function listSessionsOnDates(database, {business}, dates) {
+function formatInstantColumn(column) {
+  return raw(`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+}
+
+/**
+ * Returns a row per coach, whose `days` are `[date, sessions]` pairs. They hold the sessions that
+ * take up any part of `dates`, except cancelled ones and those of `excludedIds`.
+ */
+export function listCoachDays(database, {business}, dates, excludedIds) {
+  // A large school has 17,000 sessions in 12 weeks, which are far cheaper to parse as JSON.
   return queryRows(
     database,
-    sql`SELECT other.id, other.coach_membership_id, slot.date, other.starts_at, other.ends_at,
-          other.location
+    sql`SELECT day.coach_membership_id, json_agg(json_build_array(slot.date, day.sessions)) AS days
         FROM (
           SELECT date, date::timestamp AT TIME ZONE ${business.timezone} AS starts_at,
             (date + 1)::timestamp AT TIME ZONE ${business.timezone} AS ends_at
           FROM unnest(${dates}::date[]) date
         ) slot
         CROSS JOIN LATERAL (
-          SELECT * FROM sessions other
+          SELECT other.coach_membership_id, json_agg(json_build_object(
+            'id', other.id, 'location', other.location,
+            'startsAt', ${formatInstantColumn('other.starts_at')},
+            'endsAt', ${formatInstantColumn('other.ends_at')}
+          ) ORDER BY other.starts_at) AS sessions
+          FROM sessions other
           WHERE other.business_id = ${business.id} AND ${matchOverlappingSession('slot')}
-          ORDER BY other.starts_at
-        ) other`,
+            AND other.id NOT IN (SELECT unnest(${excludedIds}::uuid[]))
+          GROUP BY other.coach_membership_id
+        ) day
+        GROUP BY day.coach_membership_id`,
   );
 }
 

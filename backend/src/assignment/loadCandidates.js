@@ -1,7 +1,7 @@
-import {groupByKey, listUniqueValues} from '@otterlane/domain/collections';
+import {listUniqueValues} from '@otterlane/domain/collections';
 import {addMinutes, getLocalDate, getWeekStart} from '@otterlane/domain/dates';
 
-import {listActiveCoaches, listSessionsOnDates, listTaughtStudents} from './availabilitySql.js';
+import {listActiveCoaches, listCoachDays, listTaughtStudents} from './availabilitySql.js';
 
 function addDates(record, timezone) {
   const endsAt = addMinutes(record.startsAt, record.durationMin);
@@ -16,7 +16,7 @@ function addDates(record, timezone) {
 export async function loadCandidates(database, context, records) {
   const {timezone} = context.business;
   const sessions = records.map(record => addDates(record, timezone));
-  const sessionIds = new Set(sessions.map(session => session.id));
+  const sessionIds = sessions.map(session => session.id).filter(Boolean);
   const studentIds = listUniqueValues(sessions.flatMap(session => session.studentIds));
   const dates = listUniqueValues(sessions.flatMap(({date, endDate}) => [date, endDate]));
 
@@ -26,17 +26,13 @@ export async function loadCandidates(database, context, records) {
     getWeekStart(dates[0] ?? context.today),
   );
   const taughtStudents = await listTaughtStudents(database, studentIds);
-  const storedSessions = await listSessionsOnDates(database, context, dates);
-  const sessionsByCoach = groupByKey(
-    storedSessions.filter(session => !sessionIds.has(session.id)),
-    session => session.coachMembershipId,
-  );
+  const coachDays = await listCoachDays(database, context, dates, sessionIds);
+  const findRow = (rows, coach) => rows.find(row => row.coachMembershipId === coach.id);
 
   const candidates = coaches.map(coach => ({
     ...coach,
-    sessionsByDate: groupByKey(sessionsByCoach.get(coach.id) ?? [], session => session.date),
-    taughtStudentIds:
-      taughtStudents.find(row => row.coachMembershipId === coach.id)?.studentIds ?? [],
+    sessionsByDate: new Map(findRow(coachDays, coach)?.days),
+    taughtStudentIds: findRow(taughtStudents, coach)?.studentIds ?? [],
   }));
   return {candidates, sessions};
 }

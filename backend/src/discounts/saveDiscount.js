@@ -3,15 +3,11 @@ import {lockBilling} from '../invoices/invoicesSql.js';
 import {
   clearSiblingDiscount,
   findDiscountByLabel,
+  findSavedDiscount,
   listSavedDiscounts,
   upsertSavedDiscount,
 } from './savedDiscountsSql.js';
 import {replaceStandingDiscounts} from './standingDiscountsSql.js';
-
-async function findSavedDiscount(database, context, discountId) {
-  const discounts = await listSavedDiscounts(database, context);
-  return discounts.find(({id}) => id === discountId);
-}
 
 async function assertLabelAvailable(database, businessId, {id, discountLabel}) {
   const existing = await findDiscountByLabel(database, businessId, discountLabel);
@@ -30,7 +26,7 @@ export async function saveDiscount(transaction, context, input) {
   await lockBilling(transaction, businessId);
   await assertLabelAvailable(transaction, businessId, input);
 
-  const previous = await findSavedDiscount(transaction, context, input.id);
+  const previous = await findSavedDiscount(transaction, input.id);
   if (previous && input.updateStandingDiscounts) {
     await replaceStandingDiscounts(transaction, businessId, previous, input);
   }
@@ -38,5 +34,6 @@ export async function saveDiscount(transaction, context, input) {
     await clearSiblingDiscount(transaction, businessId);
   }
   const {id} = await upsertSavedDiscount(transaction, businessId, input);
-  return findSavedDiscount(transaction, context, id);
+  const discounts = await listSavedDiscounts(transaction, context);
+  return discounts.find(discount => discount.id === id);
 }

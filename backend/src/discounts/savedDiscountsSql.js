@@ -18,6 +18,10 @@ export function listSavedDiscounts(database, {business, today}) {
   );
 }
 
+export function findSavedDiscount(database, discountId) {
+  return queryRow(database, sql`SELECT * FROM saved_discounts WHERE id = ${discountId}`);
+}
+
 export function findDiscountByLabel(database, businessId, label) {
   return queryRow(
     database,

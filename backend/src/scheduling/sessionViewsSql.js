@@ -104,13 +104,17 @@ export function matchDateRange({business}, {from, to}) {
 
 /** Returns one page of the sessions that match `condition`, in time order. */
 export function listSessionViews(database, context, condition, {limit, cursor}) {
+  // Selecting the ids first builds rosters for this page only.
   return queryRows(
     database,
     sql`${selectSessionViews(context)}
-        WHERE ${condition}
-          ${cursor ? sql`AND (s.starts_at, s.id) > (${cursor[0]}, ${cursor[1]})` : empty}
-        ORDER BY s.starts_at, s.id
-        LIMIT ${limit + 1}`,
+        WHERE s.id = ANY (ARRAY(
+          SELECT s.id FROM sessions s
+          WHERE ${condition}
+            ${cursor ? sql`AND (s.starts_at, s.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+          ORDER BY s.starts_at, s.id LIMIT ${limit + 1}
+        ))
+        ORDER BY s.starts_at, s.id`,
   );
 }
 
