@@ -52,7 +52,7 @@ export function SheetBody({title, message, footer, hasOwnList, onClose, children
 
 const styles = StyleSheet.create({
   body: {flexShrink: 1, paddingHorizontal: LIST_GUTTER, paddingBottom: LIST_GUTTER},
-  titleRow: {justifyContent: 'space-between', marginRight: -10},
+  titleRow: {justifyContent: 'space-between', marginRight: -10, paddingVertical: 3},
   scrollArea: {flexShrink: 1},
   scrollView: {marginHorizontal: -LIST_GUTTER},
   scrollContent: {gap: 12, paddingHorizontal: LIST_GUTTER},

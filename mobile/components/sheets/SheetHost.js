@@ -64,6 +64,13 @@ export function SheetHost({children}) {
 
 const useStyles = createStylesHook(colors => ({
   screens: {flex: 1, backgroundColor: colors.background},
-  sheet: {borderTopLeftRadius: 24, borderTopRightRadius: 24, backgroundColor: colors.background},
+  // In the dark theme, only the border separates the sheet from the dimmed screen.
+  sheet: {
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: colors.background,
+  },
   handle: {width: 40, height: 5, marginTop: 10, backgroundColor: colors.border},
 }));
