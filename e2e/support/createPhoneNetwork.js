@@ -11,6 +11,11 @@ function reportOnlineState({offlineKey, isOnline}) {
   window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
 }
 
+/** Waits until the app has stored what it prefetches at launch. */
+export function waitForStoredPrefetch(page) {
+  return page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('["prefetch"]'));
+}
+
 /**
  * Controls the previewed phone's connection. Call it before the app is launched. Unlike the
  * browser's offline mode, it blocks only the API, so the page can reload as an app would restart.
@@ -25,9 +30,8 @@ export async function createPhoneNetwork(page) {
     return page.evaluate(reportOnlineState, {offlineKey: OFFLINE_KEY, isOnline});
   }
 
-  /** First lets the app store what it prefetches at launch. */
   async function disconnect() {
-    await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('["prefetch"]'));
+    await waitForStoredPrefetch(page);
     await setOnline(false);
   }
 
