@@ -1,16 +1,6 @@
 import {defineConfig} from '@playwright/test';
-import which from 'which';
 
-function findChromium() {
-  const commands = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'];
-  const path = commands
-    .map(command => command && which.sync(command, {nothrow: true}))
-    .find(Boolean);
-  if (!path) {
-    throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH');
-  }
-  return path;
-}
+import {findChromium} from './support/findChromium.js';
 
 // The screenshot projects differ in width. Each capture takes both color schemes.
 function defineScreenshotProject(viewport) {
