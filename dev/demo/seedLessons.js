@@ -30,7 +30,7 @@ function chooseOutcome(markIndex) {
 }
 
 /** Sessions with the same start are ordered by coach, so that every run seeds the same data. */
-export async function listDemoSessions({owner, path}, from, to) {
+async function listDemoSessions({owner, path}, from, to) {
   const {items} = await owner.get(`${path}/sessions?from=${from}&to=${to}`);
   const getSortKey = session => `${session.startsAt} ${session.coachName}`;
   return items.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));

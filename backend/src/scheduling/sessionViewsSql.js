@@ -73,7 +73,7 @@ function selectRoster({membership, today}) {
 }
 
 /** Selects the fields of sessionResponseSchema. The caller appends conditions on `s`. */
-export function selectSessionViews(context) {
+function selectSessionViews(context) {
   return sql`
     SELECT s.id, s.business_id, s.series_id, s.coach_membership_id, s.regular_coach_membership_id,
       s.starts_at, s.duration_min, s.location, s.status, s.original_starts_at, s.cancel_reason,

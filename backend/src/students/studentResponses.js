@@ -14,7 +14,7 @@ export const studentSummarySchema = studentNameSchema.extend({
   earliestExpiry: z.string().nullable(),
 });
 
-export const parentLinkResponseSchema = z.object({
+const parentLinkResponseSchema = z.object({
   id: z.string(),
   studentId: z.string(),
   parentUserId: z.string().nullable(),

@@ -5,7 +5,7 @@ import {promisify} from 'node:util';
 
 export const MOBILE_DIRECTORY = join(import.meta.dirname, '../..');
 export const OUTPUT_DIRECTORY = join(MOBILE_DIRECTORY, '../build/phone');
-export const CLI_PATH = resolveModule('react-native/cli.js');
+const CLI_PATH = resolveModule('react-native/cli.js');
 
 export function resolveModule(specifier) {
   return createRequire(import.meta.url).resolve(specifier);
