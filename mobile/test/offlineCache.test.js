@@ -7,7 +7,7 @@ import {
   createStudent,
 } from '../../backend/test/support/fixtures';
 import {limitStoredQueries} from '../src/offline/limitStoredQueries';
-import {coldStartOffline, readStoredText, setOnline} from './support/offlineApp';
+import {restartAppOffline, readStoredText, setOnline} from './support/offlineApp';
 import {fillField, openTab, pressButton, pressControl} from './support/renderApp';
 import {server} from './support/server';
 
@@ -22,7 +22,7 @@ describe('after a cold start with no network', () => {
     await createSession(school, [await createStudent(school)], {
       startsAt: '2027-03-08T16:00:00+08:00',
     });
-    await coldStartOffline(school.owner);
+    await restartAppOffline(school.owner);
     await openTab('Calendar');
     await pressButton('Next week');
 
@@ -33,7 +33,7 @@ describe('after a cold start with no network', () => {
 
   test("a student's notes open from Students, though they were never viewed", async () => {
     await createStudent(school, {notes: 'Has asthma'});
-    await coldStartOffline(school.owner);
+    await restartAppOffline(school.owner);
     await openTab('Students');
 
     await pressButton(/Ava Lim/);
@@ -44,7 +44,7 @@ describe('after a cold start with no network', () => {
   test('a search finds a student in the cached list', async () => {
     await createStudent(school);
     await createStudent(school, {name: 'Ben Koh'});
-    await coldStartOffline(school.owner);
+    await restartAppOffline(school.owner);
     await openTab('Students');
     await screen.findByText('Ava Lim');
 
@@ -56,7 +56,7 @@ describe('after a cold start with no network', () => {
 
   test('the Owing filter applies to the cached list', async () => {
     await createStudent(school);
-    await coldStartOffline(school.owner);
+    await restartAppOffline(school.owner);
     await openTab('Students');
 
     await pressControl('radio', 'Owing');
@@ -66,7 +66,7 @@ describe('after a cold start with no network', () => {
 
   test('the Archived filter says that it needs a connection', async () => {
     await createStudent(school);
-    await coldStartOffline(school.owner);
+    await restartAppOffline(school.owner);
     await openTab('Students');
 
     await pressControl('radio', 'Archived');
@@ -77,13 +77,13 @@ describe('after a cold start with no network', () => {
   test('a lesson cannot be cancelled', async () => {
     await createSession(school, [await createStudent(school)]);
 
-    await coldStartOffline(school.owner);
+    await restartAppOffline(school.owner);
 
     expect(await screen.findByRole('button', {name: 'Cancelled'})).toBeDisabled();
   });
 
   test('a schedule cannot be saved, and the form says why', async () => {
-    await coldStartOffline(school.owner);
+    await restartAppOffline(school.owner);
 
     await pressButton('Add a schedule');
 
@@ -94,7 +94,7 @@ describe('after a cold start with no network', () => {
   test('students are removed from storage once the permission to view them is gone', async () => {
     await createStudent(school);
     const coach = await createCoach(school, {permissions: {viewStudents: true}});
-    const services = await coldStartOffline(coach);
+    const services = await restartAppOffline(coach);
     expect(readStoredText(services)).toContain('Ava Lim');
     await school.owner.patch(`/memberships/${coach.membership.id}`, {
       permissions: {viewStudents: false},

@@ -12,7 +12,7 @@ import {
 import {queryClient} from '../src/api/queryClient';
 import * as attendanceHook from '../src/hooks/useAttendance';
 import {createFakeServices} from './support/createFakeServices';
-import {coldStartOffline, readStoredText, setOnline, waitForPrefetch} from './support/offlineApp';
+import {restartAppOffline, readStoredText, setOnline, waitForPrefetch} from './support/offlineApp';
 import {openTab, pressButton, renderApp} from './support/renderApp';
 import {server} from './support/server';
 import {setUpApiProxy} from './support/setUpApiProxy';
@@ -37,7 +37,7 @@ async function renderBehindProxy() {
 }
 
 async function markOffline(client) {
-  const services = await coldStartOffline(client);
+  const services = await restartAppOffline(client);
   await pressButton('Attended');
   await screen.findByText('Pending');
   return services;

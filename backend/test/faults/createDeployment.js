@@ -42,14 +42,14 @@ export async function createDeployment(testContext) {
     };
   }
 
-  /** To a server process, this is a PostgreSQL shutdown. `databaseProxy.enable` ends it. */
+  /** To a server process, this is a PostgreSQL shutdown. `databaseProxy.acceptConnections` ends it. */
   async function startDatabaseOutage() {
     await databasePool.query(
       `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
        WHERE datname = current_database() AND application_name = $1`,
       [databaseProxy.applicationName],
     );
-    databaseProxy.disable();
+    databaseProxy.refuseConnections();
   }
 
   /** Returns the database to its state before the first migration. */
@@ -87,11 +87,11 @@ export async function createDeployment(testContext) {
   /** Calls `interrupt` while the email that `sendRequest` queues is being sent. */
   async function interruptEmail({sendRequest, interrupt}) {
     await waitForJobs('sendNoticeEmail');
-    smtpProxy.pause();
+    smtpProxy.pauseData();
     await sendRequest();
     await waitUntil(smtpProxy.hasBufferedData);
     await interrupt();
-    smtpProxy.resume();
+    smtpProxy.resumeData();
   }
 
   function waitForJobs(jobName) {

@@ -39,7 +39,7 @@ test('a database outage during 40 concurrent writes', async context => {
     await assert.rejects(workload.marks[0](server), UNAVAILABLE_ERROR);
   });
 
-  deployment.databaseProxy.enable();
+  deployment.databaseProxy.acceptConnections();
   await waitUntil(
     async () => (await server.anonymous.sendRequest('GET', '/health')).status === 200,
   );
@@ -78,7 +78,7 @@ test('an email that is accepted during an outage is not sent again', async conte
   const deployment = await createDeployment(context);
   await sendEmailDuringOutage(deployment, await deployment.startServer());
 
-  deployment.databaseProxy.enable();
+  deployment.databaseProxy.acceptConnections();
 
   await deployment.waitForJobs('sendNoticeEmail');
   assert.equal(deployment.listEmails(INVOICE_SUBJECT_PATTERN).length, 1);
@@ -90,7 +90,7 @@ test('an email whose delivery was never recorded is repeated with its Message-ID
   await sendEmailDuringOutage(deployment, server);
   await server.stop('SIGKILL');
 
-  deployment.databaseProxy.enable();
+  deployment.databaseProxy.acceptConnections();
   await deployment.startServer();
 
   await deployment.waitForJobs('sendNoticeEmail');

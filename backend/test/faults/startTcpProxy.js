@@ -29,22 +29,22 @@ export async function startTcpProxy(target) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   /** Closes every connection and resets new ones. The port stays bound, so it cannot be reused. */
-  function disable() {
+  function refuseConnections() {
     isEnabled = false;
     sockets.forEach(socket => socket.destroy());
   }
 
-  function enable() {
+  function acceptConnections() {
     isEnabled = true;
   }
 
-  /** Keeps connections open, and buffers their data until `resume`. */
-  function pause() {
+  /** Keeps connections open, and buffers their data until `resumeData`. */
+  function pauseData() {
     isPaused = true;
     sockets.forEach(socket => socket.cork());
   }
 
-  function resume() {
+  function resumeData() {
     isPaused = false;
     sockets.forEach(socket => socket.uncork());
   }
@@ -54,9 +54,17 @@ export async function startTcpProxy(target) {
   }
 
   async function stop() {
-    disable();
+    refuseConnections();
     await once(server.close(), 'close');
   }
 
-  return {port: server.address().port, disable, enable, pause, resume, hasBufferedData, stop};
+  return {
+    port: server.address().port,
+    refuseConnections,
+    acceptConnections,
+    pauseData,
+    resumeData,
+    hasBufferedData,
+    stop,
+  };
 }

@@ -23,7 +23,7 @@ test('the server names a missing variable', async context => {
 for (const fileName of ['server.js', 'migrate.js']) {
   test(`${fileName} names DATABASE_URL when the database is unreachable`, async context => {
     const {environment, databaseProxy} = await createDeployment(context);
-    databaseProxy.disable();
+    databaseProxy.refuseConnections();
 
     await assertFailure(fileName, environment, /cannot connect to DATABASE_URL: .+\n$/);
   });

@@ -15,7 +15,7 @@ export function setOnline(services, isOnline) {
 }
 
 /** Opens the app online once, then starts it again with no network. Returns its services. */
-export async function coldStartOffline(client) {
+export async function restartAppOffline(client) {
   const services = await renderApp(client);
   await waitForPrefetch(services);
   await setOnline(services, false);
