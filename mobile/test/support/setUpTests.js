@@ -8,6 +8,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+const SHEET_CLOSE_DURATION_MS = 200;
+
 configure({asyncUtilTimeout: 20000});
 
 // Responses arrive at their own pace, outside any act() scope, and tests wait with findBy queries.
@@ -41,3 +43,6 @@ afterEach(async () => {
   await closeApp();
   jest.useRealTimers();
 });
+
+// A closing sheet's timer outlives its component, and would otherwise fire in the next test file.
+afterAll(() => new Promise(resolve => setTimeout(resolve, SHEET_CLOSE_DURATION_MS)));
