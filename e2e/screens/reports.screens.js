@@ -9,4 +9,6 @@ test('weekly report', async ({app, demo, capture}) => {
   await capture('report', {height: 1250});
   await app.tapControl('radio', 'Lessons held');
   await capture('report-lessons', {height: 1250});
+  await app.tapButton('Unmarked: 1');
+  await capture('needs-marking');
 });

@@ -1,3 +1,5 @@
+import {createStudent} from '../../backend/test/support/fixtures.js';
+import {createSentInvoice} from '../../backend/test/support/invoiceFixtures.js';
 import {test} from '../support/screenshotTest.js';
 
 test('students', async ({app, demo, capture}) => {
@@ -21,4 +23,20 @@ test('students', async ({app, demo, capture}) => {
   await app.tapButton('Back');
   await app.tapButton('See all: Upcoming lessons');
   await capture('student-lessons');
+  await app.tapButton('Back');
+  await app.tapButton(/^Edit/);
+  await capture('student-edit');
+});
+
+test("a student's invoices", async ({app, school, capture}) => {
+  const student = await createStudent(school);
+  await Promise.all(Array.from({length: 4}, () => createSentInvoice(school, student)));
+  await app.launch(school.owner);
+  await app.openTab('Students');
+  await app.tapButton(/^Ava Lim/);
+  await app.tapButton('See all: Invoices');
+  await capture('student-invoices');
+  await app.tapButton('Back');
+  await app.tapButton('New invoice');
+  await capture('invoice-new');
 });
